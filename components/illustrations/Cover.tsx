@@ -4,7 +4,6 @@ import Svg from 'react-native-svg';
 
 import { SCENE_HEIGHT, SCENE_WIDTH } from '@/components/illustrations/geometry';
 import { SCENE_COMPONENTS } from '@/components/illustrations/scenes';
-import { VillageHouseScene } from '@/components/illustrations/scenes/VillageHouseScene';
 import type { CoverScene } from '@/types/cover';
 
 interface CoverProps {
@@ -17,7 +16,7 @@ interface CoverProps {
  * A square shows x 80 to 280 and a tablet banner y 35 to 165, so scenes keep their subject there.
  */
 export const Cover = memo(function Cover({ scene, style }: CoverProps): ReactElement {
-  const Scene = SCENE_COMPONENTS[scene] ?? VillageHouseScene;
+  const Scene = SCENE_COMPONENTS[scene];
 
   return (
     <View aria-hidden style={[styles.container, style]}>

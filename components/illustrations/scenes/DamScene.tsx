@@ -22,7 +22,7 @@ export function DamScene(): ReactElement {
   return (
     <>
       <Backdrop color={ORANGE[100]} />
-      <Sun x={180} y={78} radius={36} color={ORANGE[400]} haloColor={ORANGE[200]} />
+      <Sun x={180} y={56} radius={21} color={ORANGE[400]} haloColor={ORANGE[200]} />
       <Birds x={256} y={52} color={ORANGE[800]} />
       <Path d={MOUNTAINS} fill={EMERALD[300]} />
       <Backdrop top={90} color={SKY[300]} />
