@@ -13,6 +13,13 @@ test.each(SEARCH_SUGGESTIONS)('the suggestion %s has an exact result', (suggesti
   expect(searchArticles(aliasIndex, suggestion)[0]?.isApproximate).toBe(false);
 });
 
+test.each(articles)('the title of $id finds that article first', ({ id, titleTa }) => {
+  expect(searchArticles(aliasIndex, titleTa)[0]).toMatchObject({
+    articleId: id,
+    isApproximate: false,
+  });
+});
+
 test.each(terms)('the alias %s has an exact result', (term) => {
   expect(searchArticles(aliasIndex, term)[0]?.isApproximate).toBe(false);
 });

@@ -1,7 +1,7 @@
-import { matchAliases } from '@/domain/search/aliases';
+import { type AliasMatch, matchAliases } from '@/domain/search/aliases';
 import { createTerm } from '@/domain/search/query';
 import type { Hit, SearchAlias, Term, TermSpan, WordMatch } from '@/domain/search/types';
-import { getCandidates, getSoundKey, type Vocabulary } from '@/domain/search/vocabulary';
+import { findBySoundPrefix, getSoundKey, type Vocabulary } from '@/domain/search/vocabulary';
 import { matchSimilarWord, matchTerm, matchWholeWord } from '@/domain/search/wordMatches';
 
 /** Hits that count for each term of the span. */
@@ -37,7 +37,7 @@ function findSplitHits(vocabulary: Vocabulary, { text, soundKey }: Term): Hit[] 
   if (text.length > MAX_SPLIT_TERM_LENGTH) {
     return [];
   }
-  const headKeys = new Set(getCandidates(vocabulary, soundKey).map(getSoundKey));
+  const headKeys = new Set(findBySoundPrefix(vocabulary, soundKey.slice(0, 2)).map(getSoundKey));
   const hits: Hit[] = [];
   for (
     let index = MIN_SPLIT_PART_LENGTH;
@@ -73,6 +73,14 @@ function findFallbackHits(vocabulary: Vocabulary, term: Term): Hit[] {
   return splitHits.length > 0 ? splitHits : createHits(matchSimilarWord(vocabulary, term));
 }
 
+/** Matches `term` itself, as far as its `alias` allows: "dam" is English, so it is not தம். */
+function matchOwnWords(vocabulary: Vocabulary, term: Term, alias?: AliasMatch): WordMatch[] {
+  if (!alias) {
+    return matchTerm(vocabulary, term);
+  }
+  return alias.isComplete && term.kind === 'latin' ? [] : matchWholeWord(vocabulary, term);
+}
+
 /** Returns the hits of each of `terms`, in the same order. */
 export function findHitsByTerm(
   vocabulary: Vocabulary,
@@ -91,14 +99,9 @@ export function findHitsByTerm(
 
   return terms.map((term, index) => {
     const coversTerm = ({ start, end }: TermSpan): boolean => start <= index && index < end;
-    // An English word is not read by its sound: "dam" is not தம்.
-    const isEnglish =
-      term.kind === 'latin' && aliasMatches.some((match) => match.isComplete && coversTerm(match));
+    const alias = aliasMatches.find(coversTerm);
     const spanHits = spans.filter(coversTerm).flatMap((span) => span.hits);
-    if (isEnglish) {
-      return spanHits;
-    }
-    const hits = createHits(matchTerm(vocabulary, term)).concat(spanHits);
-    return hits.length > 0 ? hits : findFallbackHits(vocabulary, term);
+    const hits = createHits(matchOwnWords(vocabulary, term, alias)).concat(spanHits);
+    return hits.length > 0 || alias ? hits : findFallbackHits(vocabulary, term);
   });
 }

@@ -64,7 +64,7 @@ function findVerbRoots(form: string): string[] {
 
 /**
  * Returns `phonemes` and every dictionary form that it could be an inflection of. Without a
- * dictionary some candidates are not words, which is harmless: no other word produces them.
+ * dictionary some candidates are not words, but an unrelated word rarely produces the same one.
  */
 export function findLemmas(phonemes: string): string[] {
   const isPlausible = (form: string): boolean => form === phonemes || !SINGLE_LETTER.test(form);

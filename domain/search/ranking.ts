@@ -103,9 +103,8 @@ function scoreArticle(
     },
     score: [
       -sumDistances(hitsByTerm),
-      Number(titleHits.length === hitsByTerm.length),
-      countAdjacentTerms(paragraphHits),
       titleHits.length,
+      countAdjacentTerms(paragraphHits),
       paragraphHits.length,
       countSameFormTerms(hitsByTerm),
       getOccurrences(hitsByTerm).size,

@@ -1,10 +1,12 @@
 import { distance as measureEditDistance } from 'fastest-levenshtein';
 
 import { MAX_ENDING_CHANGE } from '@/domain/search/lemmas';
-import { createSoundKey, createSpellingKey, measureSoundDistance } from '@/domain/search/sounds';
+import { createSpellingKey, measureSoundDistance } from '@/domain/search/sounds';
 import type { Term, Word } from '@/domain/search/types';
 import {
-  getCandidates,
+  findByInitialSound,
+  findByPhonemePrefix,
+  findBySoundPrefix,
   getLemmas,
   getLemmaSoundKeys,
   getSoundKey,
@@ -20,8 +22,9 @@ export interface Reading {
 
 /** Tamil spellings with one sound key this long are one word; பல்லி and பள்ளி are shorter. */
 const MIN_DISTINCTIVE_KEY_LENGTH = 8;
-/** A misspelling may have one edit for every so many sounds. */
-const SOUNDS_PER_EDIT = 4;
+/** A misspelling may have one edit for every so many sounds. Latin spelling is looser. */
+const SOUNDS_PER_LATIN_EDIT = 4;
+const SOUNDS_PER_TAMIL_EDIT = 6;
 const MAX_EDIT_COUNT = 3;
 const MIN_CONSONANT_COUNT = 3;
 /** A misspelling keeps its first sound. In Latin letters it may swap it within a group. */
@@ -43,15 +46,13 @@ function findLemmasBySoundKey(
 
 function findHomophones(vocabulary: Vocabulary, { soundKey }: Term): string[] {
   const stem = soundKey.slice(0, Math.max(1, soundKey.length - MAX_ENDING_CHANGE));
-  const words = getCandidates(vocabulary, stem).filter((word) =>
-    getSoundKey(word).startsWith(stem),
-  );
+  const words = findBySoundPrefix(vocabulary, stem);
   return findLemmasBySoundKey(words, (lemmaKey) => lemmaKey === soundKey);
 }
 
 /** A lemma that the text has only in inflected forms may not be a word, so it counts as farther. */
 function measureReadingDistance(vocabulary: Vocabulary, term: Term, phonemes: string): number {
-  const isWordOfText = getCandidates(vocabulary, createSoundKey(phonemes)).some(
+  const isWordOfText = findByPhonemePrefix(vocabulary, phonemes).some(
     (word) => word.phonemes === phonemes,
   );
   return measureSoundDistance(term.phonemes, phonemes) + (isWordOfText ? 0 : 1);
@@ -80,8 +81,9 @@ export function findReadings(vocabulary: Vocabulary, term: Term): Reading[] {
   }));
 }
 
-function findByEditDistance(candidates: readonly Word[], soundKey: string): string[] {
-  const editLimit = Math.min(Math.floor(soundKey.length / SOUNDS_PER_EDIT), MAX_EDIT_COUNT);
+function findByEditDistance(candidates: readonly Word[], { kind, soundKey }: Term): string[] {
+  const soundsPerEdit = kind === 'latin' ? SOUNDS_PER_LATIN_EDIT : SOUNDS_PER_TAMIL_EDIT;
+  const editLimit = Math.min(Math.floor(soundKey.length / soundsPerEdit), MAX_EDIT_COUNT);
   const countEdits = (otherKey: string): number => measureEditDistance(soundKey, otherKey);
   // Comparing the start of each word, which can cost one more edit, avoids finding every lemma.
   const words = candidates.filter((word) => {
@@ -108,11 +110,11 @@ function findByConsonants(candidates: readonly Word[], soundKey: string): string
 function findSimilarSpellings(vocabulary: Vocabulary, term: Term): string[] {
   const initial = term.soundKey.charAt(0);
   if (term.kind !== 'latin') {
-    return findByEditDistance(getCandidates(vocabulary, initial), term.soundKey);
+    return findByEditDistance(findByInitialSound(vocabulary, initial), term);
   }
   const initials = CONFUSABLE_INITIALS.find((sounds) => sounds.includes(initial)) ?? [initial];
-  const candidates = initials.flatMap((sound) => getCandidates(vocabulary, sound));
-  const nearest = findByEditDistance(candidates, term.soundKey);
+  const candidates = initials.flatMap((sound) => findByInitialSound(vocabulary, sound));
+  const nearest = findByEditDistance(candidates, term);
   return nearest.length > 0 ? nearest : findByConsonants(candidates, term.soundKey);
 }
 

@@ -5,17 +5,19 @@ import { createSoundKey } from '@/domain/search/sounds';
 import { normalizeToken, tokenizeText } from '@/domain/search/tokenize';
 import type { Occurrence, SearchableArticle, Word } from '@/domain/search/types';
 
+type WordGroups = ReadonlyMap<string, readonly Word[]>;
+
+/** The words of the text, grouped by how they begin so that a term analyses one group only. */
 export interface Vocabulary {
+  wordsByPhonemes: WordGroups;
+  wordsBySound: WordGroups;
   /** The words with the doubled consonant that joins the parts of a compound. */
   compoundCandidates: readonly Word[];
-  /** Every word, by the start of their sound key, so that a term analyses one group only. */
-  groups: ReadonlyMap<string, readonly Word[]>;
 }
 
-/** Inflection never changes the first two sounds of a word. */
 const GROUP_KEY_LENGTH = 2;
-/** The number of leading phonemes that determine a group key. */
-const GROUP_PHONEME_COUNT = 4;
+/** The number of leading phonemes that determine the first `GROUP_KEY_LENGTH` sounds. */
+const SOUND_CONTEXT_LENGTH = 4;
 
 function groupOccurrencesByToken(
   articles: readonly SearchableArticle[],
@@ -39,27 +41,52 @@ function groupOccurrencesByToken(
   return occurrencesByToken;
 }
 
+/** Computes one sound key for each distinct beginning, which is far cheaper than one a word. */
+function groupBySound(words: readonly Word[]): WordGroups {
+  const groups = new Map<string, Word[]>();
+  const wordsByStart = groupBy(words, ({ phonemes }) => phonemes.slice(0, SOUND_CONTEXT_LENGTH));
+  wordsByStart.forEach((startWords, start) => {
+    const groupKey = createSoundKey(start).slice(0, GROUP_KEY_LENGTH);
+    startWords.forEach((word) => addToGroup(groups, groupKey, word));
+  });
+  return groups;
+}
+
 export function createVocabulary(articles: readonly SearchableArticle[]): Vocabulary {
   const words = Array.from(groupOccurrencesByToken(articles), ([token, occurrences]) => ({
     phonemes: transcribeToken(normalizeToken(token)),
     occurrences,
   }));
-  const wordsByStart = groupBy(words, ({ phonemes }) => phonemes.slice(0, GROUP_PHONEME_COUNT));
-  const groups = new Map<string, Word[]>();
-  wordsByStart.forEach((startWords, start) => {
-    const groupKey = createSoundKey(start).slice(0, GROUP_KEY_LENGTH);
-    startWords.forEach((word) => addToGroup(groups, groupKey, word));
-  });
-  const compoundCandidates = words.filter(({ phonemes }) => /(kk|cc|tt|pp).{3}/.test(phonemes));
-  return { compoundCandidates, groups };
+  return {
+    wordsByPhonemes: groupBy(words, ({ phonemes }) => phonemes.slice(0, GROUP_KEY_LENGTH)),
+    wordsBySound: groupBySound(words),
+    compoundCandidates: words.filter(({ phonemes }) => /(kk|cc|tt|pp).{3}/.test(phonemes)),
+  };
 }
 
-/** Returns the words whose first two sounds agree with `soundKey`, which may be shorter. */
-export function getCandidates({ groups }: Vocabulary, soundKey: string): readonly Word[] {
-  if (soundKey.length >= GROUP_KEY_LENGTH) {
-    return groups.get(soundKey.slice(0, GROUP_KEY_LENGTH)) ?? [];
+function getGroupWords(groups: WordGroups, prefix: string): readonly Word[] {
+  if (prefix.length >= GROUP_KEY_LENGTH) {
+    return groups.get(prefix.slice(0, GROUP_KEY_LENGTH)) ?? [];
   }
-  return [...groups].flatMap(([groupKey, words]) => (groupKey.startsWith(soundKey) ? words : []));
+  return [...groups.keys()]
+    .filter((groupKey) => groupKey.startsWith(prefix))
+    .flatMap((groupKey) => groups.get(groupKey) ?? []);
+}
+
+export function findByInitialSound(vocabulary: Vocabulary, sound: string): readonly Word[] {
+  return getGroupWords(vocabulary.wordsBySound, sound);
+}
+
+export function findByPhonemePrefix(vocabulary: Vocabulary, prefix: string): Word[] {
+  return getGroupWords(vocabulary.wordsByPhonemes, prefix).filter((word) =>
+    word.phonemes.startsWith(prefix),
+  );
+}
+
+export function findBySoundPrefix(vocabulary: Vocabulary, prefix: string): Word[] {
+  return getGroupWords(vocabulary.wordsBySound, prefix).filter((word) =>
+    getSoundKey(word).startsWith(prefix),
+  );
 }
 
 export function getSoundKey(word: Word): string {

@@ -1,13 +1,13 @@
 import { findCompounds } from '@/domain/search/compounds';
 import { findLemmas, MAX_ENDING_CHANGE } from '@/domain/search/lemmas';
 import { findReadings, findSimilarReadings, type Reading } from '@/domain/search/readings';
-import { createSoundKey, measureSoundDistance } from '@/domain/search/sounds';
+import { measureSoundDistance } from '@/domain/search/sounds';
 import type { Term, Word, WordMatch } from '@/domain/search/types';
 import {
-  getCandidates,
+  findByPhonemePrefix,
+  findBySoundPrefix,
   getLemmas,
   getLemmaSoundKeys,
-  getSoundKey,
   type Vocabulary,
 } from '@/domain/search/vocabulary';
 
@@ -21,9 +21,8 @@ function findInflections(vocabulary: Vocabulary, phonemes: string): Word[] {
   const lemmas = findLemmas(phonemes);
   const lemmaLength = Math.min(...lemmas.map((lemma) => lemma.length));
   const stem = phonemes.slice(0, Math.max(1, lemmaLength - MAX_ENDING_CHANGE));
-  return getCandidates(vocabulary, createSoundKey(stem)).filter(
-    (word) =>
-      word.phonemes.startsWith(stem) && getLemmas(word).some((lemma) => lemmas.includes(lemma)),
+  return findByPhonemePrefix(vocabulary, stem).filter((word) =>
+    getLemmas(word).some((lemma) => lemmas.includes(lemma)),
   );
 }
 
@@ -56,18 +55,14 @@ export function matchWholeWord(vocabulary: Vocabulary, term: Term): WordMatch[] 
 function matchPrefix(vocabulary: Vocabulary, term: Term): WordMatch[] {
   const { kind, phonemes, soundKey } = term;
   if (kind === 'latin') {
-    return getCandidates(vocabulary, soundKey)
-      .filter((word) => getSoundKey(word).startsWith(soundKey))
-      .map((word) => {
-        const wordStart = word.phonemes.slice(0, phonemes.length);
-        return createCompletion(word, measureSoundDistance(phonemes, wordStart));
-      });
+    return findBySoundPrefix(vocabulary, soundKey).map((word) => {
+      const wordStart = word.phonemes.slice(0, phonemes.length);
+      return createCompletion(word, measureSoundDistance(phonemes, wordStart));
+    });
   }
   // A Tamil keyboard shows a bare consonant, which ends in `a`, until its vowel sign is typed.
   const prefix = phonemes.replace(/(.)a$/, '$1');
-  return getCandidates(vocabulary, createSoundKey(prefix))
-    .filter((word) => word.phonemes.startsWith(prefix))
-    .map((word) => createCompletion(word, 0));
+  return findByPhonemePrefix(vocabulary, prefix).map((word) => createCompletion(word, 0));
 }
 
 /** True when `term` is a word of the text, or is the lemma of one and does not look cut off. */
