@@ -14,7 +14,12 @@ const factSchema = z.object({
 });
 export type Fact = z.infer<typeof factSchema>;
 
-const sourceSchema = z.object({ id: z.string(), title: z.string(), kind: z.string() });
+const sourceSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  kind: z.string(),
+  sourceGroup: z.string(),
+});
 export type Source = z.infer<typeof sourceSchema>;
 
 const sayingSchema = z.object({

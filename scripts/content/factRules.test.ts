@@ -10,6 +10,7 @@ test.each([
 
 test.each([
   ['a single-source fact from a tribute site', 'F005'],
+  ['a single-source fact from a government page that repeats Wikipedia', 'F318'],
   ['a disputed fact', 'F013'],
   ['an anecdote from a textbook', 'F210'],
   ['a corroborated fact whose note forbids quizzing', 'F012'],

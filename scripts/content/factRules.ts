@@ -1,4 +1,4 @@
-import { type Fact, getById, sources } from '@/scripts/content/evidence';
+import { type Fact, getById, type Source, sources } from '@/scripts/content/evidence';
 
 const OFFICIAL_SOURCE_KINDS = ['textbook', 'statute', 'government'];
 const PUBLISHING_PROHIBITION = /do not publish/i;
@@ -8,8 +8,13 @@ export function isPublishable(fact: Fact): boolean {
   return !PUBLISHING_PROHIBITION.test(fact.note);
 }
 
+/** A government page whose `sourceGroup` is wikipedia repeats Wikipedia, so it is not official. */
+function isOfficialSource({ kind, sourceGroup }: Source): boolean {
+  return OFFICIAL_SOURCE_KINDS.includes(kind) && sourceGroup !== 'wikipedia';
+}
+
 function hasOfficialSource(fact: Fact): boolean {
-  return fact.sourceIds.some((id) => OFFICIAL_SOURCE_KINDS.includes(getById(sources, id).kind));
+  return fact.sourceIds.some((id) => isOfficialSource(getById(sources, id)));
 }
 
 export function isQuizzable(fact: Fact): boolean {
