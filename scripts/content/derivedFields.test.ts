@@ -13,7 +13,7 @@ test.each([
 });
 
 test('a title loses its bracketed remark', () => {
-  expect(formatSourceTitle(getById(sources, 'S130'))).toBe('காமராசரை நினைப்போம்');
+  expect(formatSourceTitle(getById(sources, 'S130'))).toBe('வலைப்பதிவு, காமராசரை நினைப்போம்');
 });
 
 test('a statute keeps the brackets in its name', () => {
