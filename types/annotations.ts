@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { createTextSchema, dateTimeSchema, idSchema, indexSchema } from '@/types/fields';
+
+export const NOTE_MAX_LETTERS = 2000;
+export const HIGHLIGHT_COLOURS = ['yellow', 'green', 'blue', 'pink'] as const;
+export type HighlightColour = (typeof HIGHLIGHT_COLOURS)[number];
+
+const anchorFields = {
+  id: idSchema,
+  articleId: idSchema,
+  paragraph: indexSchema,
+  /** The marked text, or the paragraph's first words. It locates the row in updated content. */
+  excerpt: z.string(),
+  createdAt: dateTimeSchema,
+};
+
+export const bookmarkSchema = z.object(anchorFields);
+export type Bookmark = z.infer<typeof bookmarkSchema>;
+
+export const highlightSchema = z.object({
+  ...anchorFields,
+  start: indexSchema,
+  end: indexSchema,
+  colour: z.enum(HIGHLIGHT_COLOURS),
+});
+export type Highlight = z.infer<typeof highlightSchema>;
+
+export const noteSchema = z.object({
+  ...anchorFields,
+  highlightId: idSchema.nullable(),
+  text: createTextSchema(NOTE_MAX_LETTERS),
+  updatedAt: dateTimeSchema,
+});
+export type Note = z.infer<typeof noteSchema>;

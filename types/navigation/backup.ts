@@ -1,0 +1,1 @@
+export type BackupRouteParams = { Backup: undefined; Restore: undefined };

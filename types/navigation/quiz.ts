@@ -1,0 +1,7 @@
+import type { QuizMode } from '@/types/quiz';
+
+export type QuizRouteParams = {
+  QuizHub: undefined;
+  Quiz: { mode: QuizMode };
+  PracticeQuiz: { articleId: string };
+};

@@ -1,0 +1,1 @@
+export type QuoteRouteParams = { Quotes: undefined; CardStudio: { quoteId: string } };

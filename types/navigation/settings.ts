@@ -1,0 +1,5 @@
+export type SettingsRouteParams = {
+  Settings: undefined;
+  VoiceSettings: undefined;
+  About: undefined;
+};
