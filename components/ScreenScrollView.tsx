@@ -1,0 +1,18 @@
+import type { ComponentPropsWithRef, ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { SCREEN_CONTENT } from '@/constants/layout';
+
+/** The scrolling body of a screen, with the standard margins and gap. */
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...scrollViewProps
+}: ComponentPropsWithRef<typeof ScrollView>): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[SCREEN_CONTENT, contentContainerStyle]}
+      {...scrollViewProps}
+    />
+  );
+}

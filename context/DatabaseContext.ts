@@ -1,0 +1,4 @@
+import { createRequiredContext } from '@/context/createRequiredContext';
+import type { Database } from '@/types/database';
+
+export const [DatabaseContext, useDatabase] = createRequiredContext<Database>('DatabaseContext');
