@@ -1,0 +1,3 @@
+import type { RouteDefinition } from '@/types/navigation';
+
+export const ACHIEVEMENT_ROUTES: RouteDefinition[] = [];

@@ -1,0 +1,3 @@
+import type { RouteDefinition } from '@/types/navigation';
+
+export const QUOTE_ROUTES: RouteDefinition[] = [];

@@ -1,0 +1,93 @@
+import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { ArticleFooter } from '@/app/reader/ArticleFooter';
+import { ArticleHeader } from '@/app/reader/ArticleHeader';
+import type { ArticleViewport } from '@/app/reader/ArticleViewport';
+import { useViewportState } from '@/app/reader/useViewportState';
+import { CONTENT_COLUMN } from '@/constants/layout';
+import { useTheme } from '@/context/ThemeContext';
+import type { Article } from '@/types/content';
+
+// Each word is a native view, so paragraphs mount in batches that leave time for touches between.
+const BATCH_SIZE = 3;
+const BATCH_DELAY_MS = 32;
+
+interface ArticleScrollViewProps {
+  article: Article;
+  viewport: ArticleViewport;
+  renderParagraph: (text: string, paragraphIndex: number) => ReactElement;
+}
+
+export function ArticleScrollView(props: ArticleScrollViewProps): ReactElement {
+  const { viewport } = props;
+  const { textScale } = useTheme();
+  const { width } = useWindowDimensions();
+  const isPositioned = useViewportState(viewport, 'isPositioned');
+
+  return (
+    <ScrollView
+      ref={(scrollView) => viewport.attachScrollView(scrollView)}
+      testID="article-scroll-view"
+      scrollEventThrottle={16}
+      onLayout={(event) => viewport.setHeight('viewportHeight', getHeight(event))}
+      onScroll={(event) => viewport.setScrollOffset(event.nativeEvent.contentOffset.y)}
+      onScrollBeginDrag={viewport.startTracking}
+      style={{ opacity: isPositioned ? 1 : 0 }}
+    >
+      {/* Remounting makes every part report its layout again, even one whose size is unchanged. */}
+      <ArticleContent key={`${width}:${textScale}`} {...props} />
+    </ScrollView>
+  );
+}
+
+function ArticleContent({
+  article,
+  viewport,
+  renderParagraph,
+}: ArticleScrollViewProps): ReactElement {
+  const [mountedCount, setMountedCount] = useState(
+    () => viewport.getState().topParagraph + BATCH_SIZE,
+  );
+  const isFullyMounted = mountedCount >= article.bodyTa.length;
+
+  useLayoutEffect(() => () => viewport.resetLayout(), [viewport]);
+
+  useEffect(() => {
+    if (isFullyMounted) return;
+    const timer = setTimeout(() => setMountedCount(mountedCount + BATCH_SIZE), BATCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isFullyMounted, mountedCount]);
+
+  return (
+    <View style={CONTENT_COLUMN}>
+      <View
+        testID="article-header"
+        onLayout={(event) => viewport.setHeight('headerHeight', getHeight(event))}
+      >
+        <ArticleHeader article={article} />
+      </View>
+      {article.bodyTa.slice(0, mountedCount).map((text, index) => (
+        <View
+          key={index}
+          testID="article-paragraph"
+          onLayout={(event) => viewport.setParagraphHeight(index, getHeight(event))}
+        >
+          {renderParagraph(text, index)}
+        </View>
+      ))}
+      {isFullyMounted && (
+        <View
+          testID="article-footer"
+          onLayout={(event) => viewport.setHeight('footerHeight', getHeight(event))}
+        >
+          <ArticleFooter article={article} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function getHeight(event: LayoutChangeEvent): number {
+  return event.nativeEvent.layout.height;
+}
