@@ -1,0 +1,10 @@
+import type { Analytics } from '@/services/analytics';
+
+export interface FakeAnalytics extends Analytics {
+  events: { event: string; props: object }[];
+}
+
+export function createFakeAnalytics(): FakeAnalytics {
+  const events: FakeAnalytics['events'] = [];
+  return { events, track: (event, props) => events.push({ event, props }) };
+}
