@@ -1,6 +1,16 @@
 import { z } from 'zod';
 
-import { dateTimeSchema, idSchema } from '@/types/fields';
+import { createTextSchema, dateTimeSchema, idSchema } from '@/types/fields';
+
+/** The longest passage, in grapheme clusters, that is still legible on a quote card. */
+export const MAX_PASSAGE_LETTERS = 200;
+export const passageTextSchema = createTextSchema(MAX_PASSAGE_LETTERS);
+
+/** A selection in the Reader. */
+export interface Passage {
+  articleId: string;
+  textTa: string;
+}
 
 /** A passage that the user saved from the Reader. It is credited to its article. */
 export const savedQuoteSchema = z.object({
