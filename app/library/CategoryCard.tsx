@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ArticleRow } from '@/app/library/ArticleRow';
@@ -18,7 +18,10 @@ interface CategoryCardProps {
   progressRows: readonly ReadingProgress[];
 }
 
-export function CategoryCard({ category, progressRows }: CategoryCardProps): ReactElement {
+export const CategoryCard = memo(function CategoryCard({
+  category,
+  progressRows,
+}: CategoryCardProps): ReactElement {
   const { isLargeText } = useTheme();
   const articles = ARTICLES.filter((article) => article.categoryId === category.id);
   return (
@@ -45,7 +48,7 @@ export function CategoryCard({ category, progressRows }: CategoryCardProps): Rea
       ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0 },

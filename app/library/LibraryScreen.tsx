@@ -1,25 +1,32 @@
-import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { type ReactElement, useDeferredValue } from 'react';
+import { FlatList, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { CategoryCard } from '@/app/library/CategoryCard';
+import { SearchResults } from '@/app/library/SearchResults';
+import { useSearchQuery } from '@/app/library/useSearchQuery';
 import { AppText } from '@/components/AppText';
 import { HeroHeader, HeroStatusBar } from '@/components/HeroHeader';
 import { LoadingIndicator } from '@/components/LoadingIndicator';
+import { SearchField } from '@/components/SearchField';
 import { SCREEN_CONTENT, SPACING } from '@/constants/layout';
 import { FEATURE_NAMES } from '@/constants/strings/common';
 import { LIBRARY_STRINGS } from '@/constants/strings/library';
 import { MAX_BAR_TEXT_SCALE } from '@/constants/typography';
 import { ARTICLES, findArticle } from '@/content/articles';
 import { CATEGORIES } from '@/content/categories';
+import { loadSearchIndex } from '@/hooks/useArticleSearch';
 import { useReadingProgressRows } from '@/hooks/useReadingProgress';
 
 export function LibraryScreen(): ReactElement {
   const progressRows = useReadingProgressRows();
+  const [query, setQuery] = useSearchQuery();
+  // The field shows each keystroke before the results render.
+  const deferredQuery = useDeferredValue(query.trim());
   if (!progressRows) return <LoadingIndicator />;
 
   const completedRows = progressRows.filter((row) => row.completedAt && findArticle(row.articleId));
   return (
-    <>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <HeroStatusBar />
       <HeroHeader>
         <View style={styles.titleRow}>
@@ -30,17 +37,29 @@ export function LibraryScreen(): ReactElement {
             {LIBRARY_STRINGS.formatCompletedCount(completedRows.length, ARTICLES.length)}
           </AppText>
         </View>
+        <SearchField
+          label={LIBRARY_STRINGS.search}
+          value={query}
+          onChangeText={setQuery}
+          onFocus={loadSearchIndex}
+        />
       </HeroHeader>
-      <FlatList
-        data={CATEGORIES}
-        contentContainerStyle={SCREEN_CONTENT}
-        renderItem={({ item }) => <CategoryCard category={item} progressRows={progressRows} />}
-      />
-    </>
+      {deferredQuery === '' ? (
+        <FlatList
+          data={CATEGORIES}
+          contentContainerStyle={SCREEN_CONTENT}
+          renderItem={({ item }) => <CategoryCard category={item} progressRows={progressRows} />}
+          keyboardDismissMode="on-drag"
+        />
+      ) : (
+        <SearchResults query={deferredQuery} onSelectSuggestion={setQuery} />
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
