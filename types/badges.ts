@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Badge } from '@/types/content';
 import { dateTimeSchema, idSchema } from '@/types/fields';
 
 export const earnedBadgeSchema = z.object({
@@ -7,3 +8,7 @@ export const earnedBadgeSchema = z.object({
   earnedAt: dateTimeSchema,
 });
 export type EarnedBadge = z.infer<typeof earnedBadgeSchema>;
+
+export type BadgeStatus =
+  | { state: 'earned'; badge: Badge; earnedAt: string }
+  | { state: 'locked'; badge: Badge; value: number; target: number };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { QuizQuestion } from '@/types/content';
 import type { DateKey } from '@/types/date';
 import { dateKeySchema, dateTimeSchema, idSchema } from '@/types/fields';
 
@@ -26,4 +27,28 @@ export interface ActiveQuiz {
   questionIds: string[];
   answers: number[];
   startedAt: string;
+}
+
+export type DailyQuizStatus =
+  | { state: 'available' }
+  | { state: 'in-progress'; answeredCount: number }
+  | { state: 'completed'; score: number; attemptId: string };
+
+export interface QuizOverview {
+  dailyStatus: DailyQuizStatus;
+  activeTimedQuiz: ActiveQuiz | null;
+  bestTimedScore: number;
+  recentAttempts: QuizAttempt[];
+}
+
+export interface AttemptResult {
+  attempt: QuizAttempt;
+  /** The highest score of any attempt with the same mode. */
+  bestScore: number;
+}
+
+/** A question with the index of the chosen option, or `UNANSWERED`. */
+export interface QuizItem {
+  question: QuizQuestion;
+  answer: number;
 }

@@ -1,4 +1,5 @@
 import { awardBadges } from '@/database/badges';
+import { reconcileActiveQuiz } from '@/database/quizLifecycle';
 import type { CommandContext, Transaction } from '@/types/database';
 
 /** Brings stored rows up to date with the bundled content and the clock. It runs at launch. */
@@ -11,5 +12,7 @@ export async function reconcileRows(
   transaction: Transaction,
   context: CommandContext,
 ): Promise<void> {
+  await reconcileActiveQuiz(transaction, context, 'daily');
+  await reconcileActiveQuiz(transaction, context, 'timed');
   await awardBadges(transaction, context.now);
 }
