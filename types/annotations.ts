@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { CollectionItem } from '@/types/collections';
 import { createTextSchema, dateTimeSchema, idSchema, indexSchema } from '@/types/fields';
 
 export const NOTE_MAX_LETTERS = 2000;
@@ -33,3 +34,23 @@ export const noteSchema = z.object({
   updatedAt: dateTimeSchema,
 });
 export type Note = z.infer<typeof noteSchema>;
+
+export type AnnotationKind = 'bookmark' | 'highlight' | 'note';
+
+export interface AnnotationReference {
+  kind: AnnotationKind;
+  id: string;
+}
+
+export type ParagraphReference = Pick<Bookmark, 'articleId' | 'paragraph'>;
+
+export interface Annotations {
+  bookmarks: Bookmark[];
+  highlights: Highlight[];
+  notes: Note[];
+}
+
+/** Annotations with the collection items that a change to their highlights can affect. */
+export interface AnnotationRows extends Annotations {
+  collectionItems: CollectionItem[];
+}

@@ -1,0 +1,99 @@
+import { listHighlightItems, saveItemChanges } from '@/database/repositories/collectionItems';
+import { deleteRows, diffRows } from '@/database/rowChanges';
+import { upsertRows } from '@/database/statements';
+import type {
+  AnnotationReference,
+  AnnotationRows,
+  Annotations,
+  HighlightColour,
+} from '@/types/annotations';
+import type { Transaction } from '@/types/database';
+
+const NO_ROWS: AnnotationRows = { bookmarks: [], highlights: [], notes: [], collectionItems: [] };
+
+/** Returns the annotations of `articleIds`, oldest first. */
+export async function listAnnotations(
+  transaction: Transaction,
+  articleIds: readonly string[],
+): Promise<Annotations> {
+  const selectRows = <Row>(table: keyof Annotations): Promise<Row[]> =>
+    transaction.getAllAsync(
+      `SELECT * FROM ${table} WHERE articleId IN (SELECT value FROM json_each(?))
+       ORDER BY createdAt, id`,
+      [JSON.stringify(articleIds)],
+    );
+  return {
+    bookmarks: await selectRows('bookmarks'),
+    highlights: await selectRows('highlights'),
+    notes: await selectRows('notes'),
+  };
+}
+
+/** Returns the annotations of `articleIds` and the collection items of their highlights. */
+export async function listAnnotationRows(
+  transaction: Transaction,
+  articleIds: readonly string[],
+): Promise<AnnotationRows> {
+  const annotations = await listAnnotations(transaction, articleIds);
+  const highlightIds = annotations.highlights.map((highlight) => highlight.id);
+  return { ...annotations, collectionItems: await listHighlightItems(transaction, highlightIds) };
+}
+
+/** Returns the referenced row and the rows that depend on it. */
+export async function findAnnotationRows(
+  transaction: Transaction,
+  { kind, id }: AnnotationReference,
+): Promise<AnnotationRows> {
+  const selectRows = <Row>(table: keyof Annotations, column = 'id'): Promise<Row[]> =>
+    transaction.getAllAsync(`SELECT * FROM ${table} WHERE ${column} = ?`, [id]);
+  switch (kind) {
+    case 'bookmark':
+      return { ...NO_ROWS, bookmarks: await selectRows('bookmarks') };
+    case 'note':
+      return { ...NO_ROWS, notes: await selectRows('notes') };
+    case 'highlight':
+      return {
+        ...NO_ROWS,
+        highlights: await selectRows('highlights'),
+        notes: await selectRows('notes', 'highlightId'),
+        collectionItems: await listHighlightItems(transaction, [id]),
+      };
+  }
+}
+
+/** Writes the difference between the stored rows `before` and the rows `after`. */
+export async function saveAnnotationChanges(
+  transaction: Transaction,
+  before: AnnotationRows,
+  after: AnnotationRows,
+): Promise<void> {
+  const bookmarks = diffRows(before.bookmarks, after.bookmarks);
+  const highlights = diffRows(before.highlights, after.highlights);
+  const notes = diffRows(before.notes, after.notes);
+  await upsertRows(transaction, 'bookmarks', bookmarks.changed);
+  await upsertRows(transaction, 'highlights', highlights.changed);
+  // A note must move to its new highlight before the deletion of the old one cascades to it.
+  await upsertRows(transaction, 'notes', notes.changed);
+  await deleteRows(transaction, 'notes', notes.removed);
+  await deleteRows(transaction, 'highlights', highlights.removed);
+  await deleteRows(transaction, 'bookmarks', bookmarks.removed);
+  await saveItemChanges(transaction, before.collectionItems, after.collectionItems);
+}
+
+export function deleteAnnotationRows(
+  transaction: Transaction,
+  rows: AnnotationRows,
+): Promise<void> {
+  return saveAnnotationChanges(transaction, rows, NO_ROWS);
+}
+
+export async function updateHighlightColour(
+  transaction: Transaction,
+  highlightId: string,
+  colour: HighlightColour,
+): Promise<void> {
+  await transaction.runAsync('UPDATE highlights SET colour = ? WHERE id = ?', [
+    colour,
+    highlightId,
+  ]);
+}
