@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
-import { selectVoice } from '@/domain/voices';
+import { selectVoice } from '@/domain/speech';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import type { TamilVoice } from '@/types/speech';
 
