@@ -1,7 +1,8 @@
+import type { SentenceSelection } from '@/types/studyCards';
+
 export type CardRouteParams = {
   Cards: undefined;
   CardReview: undefined;
-  /** `passage` is a Reader selection from `articleId`, and `sentence` is the text around it. */
-  CardEditor:
-    { cardId?: string; articleId?: string; passage?: string; sentence?: string } | undefined;
+  /** Edits a stored card, prefills a new one from a Reader selection, or starts blank. */
+  CardEditor: { cardId: string } | SentenceSelection | undefined;
 };
