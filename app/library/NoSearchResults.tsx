@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { IconTile } from '@/components/IconTile';
@@ -36,6 +37,9 @@ export function NoSearchResults({ onSelectSuggestion }: NoSearchResultsProps): R
             />
           ))}
         </View>
+        <AppText variant="caption" color="textSecondary" align="center">
+          {LIBRARY_STRINGS.latinLettersHint}
+        </AppText>
       </EmptyState>
     </ScreenScrollView>
   );

@@ -19,7 +19,7 @@ export const SearchResultCard = memo(function SearchResultCard({
 }): ReactElement {
   const { article, articleId, paragraphIndex, matchRanges, titleRanges, isApproximate } = result;
   const navigation = useNavigation();
-  const { colors, outline } = useTheme();
+  const { colors, outline, isLargeText } = useTheme();
   const snippet = createSnippet(article.bodyTa[paragraphIndex] ?? '', matchRanges);
   const labelParts = isApproximate
     ? [article.titleTa, LIBRARY_STRINGS.approximateResult, snippet.text]
@@ -32,9 +32,11 @@ export const SearchResultCard = memo(function SearchResultCard({
 
   return (
     <Card aria-label={labelParts.join(', ')} onPress={openResult} style={styles.card}>
-      <AppText variant="caption" weight="semibold" color="primary">
-        {getCategory(article.categoryId).nameTa}
-      </AppText>
+      {!isLargeText && (
+        <AppText variant="caption" weight="semibold" color="primary">
+          {getCategory(article.categoryId).nameTa}
+        </AppText>
+      )}
       <MarkedText variant="label" text={article.titleTa} ranges={titleRanges} />
       <MarkedText color="textSecondary" text={snippet.text} ranges={snippet.ranges} />
       {isApproximate && (

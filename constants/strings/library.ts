@@ -4,9 +4,10 @@ export const LIBRARY_STRINGS = {
   completed: 'படித்து முடித்தது',
   search: 'கட்டுரைகளில் தேடுக',
   approximateResult: 'நெருங்கிய பொருத்தம்',
-  approximateSummary: 'தேடியது அப்படியே கிடைக்கவில்லை. அதற்கு நெருக்கமானவை இவை.',
+  approximateSummary: 'சரியான பொருத்தம் கிடைக்கவில்லை',
   noResultsTitle: 'எதுவும் கிடைக்கவில்லை',
-  noResultsMessage: 'வேறு சொல்லைத் தமிழிலோ ஆங்கில எழுத்திலோ எழுதுங்கள். அல்லது இவற்றைத் தேடுங்கள்.',
+  noResultsMessage: 'வேறு சொல்லைத் தேடிப் பாருங்கள்.',
+  latinLettersHint: 'ஆங்கில எழுத்துகளிலும் தேடலாம்.',
   formatCompletedCount: (completedCount: number, articleCount: number): string =>
     `முடித்தவை ${completedCount} / ${articleCount}`,
   formatArticleCount: (count: number): string => formatCount(count, 'கட்டுரை', 'கட்டுரைகள்'),

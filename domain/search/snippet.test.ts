@@ -15,7 +15,11 @@ test('keeps a short paragraph whole', () => {
 test('puts an ellipsis at each cut', () => {
   const { text } = createSnippet(`${FILLER}உணவு ${FILLER}`, [{ start: 144, end: 148 }]);
 
-  expect(text).toMatch(/^…(அவர்களுக்கு ){2}உணவு( அவர்களுக்கு){4}…$/);
+  expect(text).toMatch(/^…(அவர்களுக்கு ){2}உணவு( அவர்களுக்கு){3}…$/);
+});
+
+test('puts no ellipsis after a full stop', () => {
+  expect(createSnippet('அவர் வந்தார். '.repeat(12), []).text).toMatch(/வந்தார்\.$/);
 });
 
 test('shows the opening of a paragraph that has no match', () => {

@@ -7,8 +7,8 @@ export interface Snippet {
   ranges: TextRange[];
 }
 
-/** In UTF-16 units: about two and a half lines on a phone. */
-const MAX_SNIPPET_LENGTH = 84;
+/** In UTF-16 units: about two lines on a phone. */
+const MAX_SNIPPET_LENGTH = 72;
 /** The most context that precedes the first match, in UTF-16 units. */
 const MAX_LEAD_LENGTH = 24;
 const ELLIPSIS = '…';
@@ -41,7 +41,7 @@ export function createSnippet(paragraph: string, ranges: readonly TextRange[]): 
   const start = words[0]?.start ?? 0;
   const end = words.at(-1)?.end ?? paragraph.length;
   const prefix = start > 0 ? ELLIPSIS : '';
-  const suffix = end < paragraph.length ? ELLIPSIS : '';
+  const suffix = end < paragraph.length && paragraph.charAt(end - 1) !== '.' ? ELLIPSIS : '';
   const offset = prefix.length - start;
 
   return {
