@@ -1,4 +1,4 @@
-import type { CollectionItem } from '@/types/collections';
+import type { CollectionItem, ItemMove } from '@/types/collections';
 
 // Positions order the items of one collection. A removal leaves a gap, which an undo fills again.
 
@@ -28,4 +28,30 @@ export function reinsertItem(
       : item,
   );
   return removeDuplicateItems([...shiftedItems, removed]);
+}
+
+/** Returns the position after the last of one collection's `items`. */
+export function getNextPosition(items: readonly CollectionItem[]): number {
+  return items.reduce((next, item) => Math.max(next, item.position + 1), 0);
+}
+
+/**
+ * Swaps an item with its neighbour in `visibleIds` and renumbers one collection's ordered `items`.
+ * Without a neighbour in that direction, nothing changes.
+ */
+export function moveItem(
+  items: readonly CollectionItem[],
+  visibleIds: readonly string[],
+  itemId: string,
+  direction: ItemMove['direction'],
+): readonly CollectionItem[] {
+  const neighbourId = visibleIds[visibleIds.indexOf(itemId) + (direction === 'up' ? -1 : 1)];
+  const moved = items.find((item) => item.id === itemId);
+  const neighbour = items.find((item) => item.id === neighbourId);
+  if (!moved || !neighbour) return items;
+
+  const reordered = [...items];
+  reordered[items.indexOf(moved)] = neighbour;
+  reordered[items.indexOf(neighbour)] = moved;
+  return reordered.map((item, position) => ({ ...item, position }));
 }

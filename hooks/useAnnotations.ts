@@ -1,18 +1,26 @@
 import { ANNOTATION_STRINGS } from '@/constants/strings/annotations';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useToast } from '@/context/ToastContext';
-import { listAnchoredAnnotations } from '@/database/annotationQueries';
+import {
+  findNoteContent,
+  listAnchoredAnnotations,
+  listAnnotationEntries,
+} from '@/database/annotationQueries';
 import { addHighlight, type HighlightDraft } from '@/database/commands/addHighlight';
 import { deleteAnnotation } from '@/database/commands/deleteAnnotation';
 import { type ColourChange, recolourHighlight } from '@/database/commands/recolourHighlight';
+import { type NoteDraft, saveNote } from '@/database/commands/saveNote';
 import { toggleBookmark } from '@/database/commands/toggleBookmark';
 import { undoAnnotationDeletion } from '@/database/commands/undoAnnotationDeletion';
 import { type CommandMutation, useCommand } from '@/hooks/useCommand';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type {
+  AnnotationEntry,
   AnnotationReference,
   Annotations,
   Highlight,
+  NoteContent,
+  NoteTarget,
   ParagraphReference,
 } from '@/types/annotations';
 
@@ -25,6 +33,28 @@ export function useArticleAnnotations(articleId: string): Annotations | undefine
     tables: ANNOTATION_TABLES,
     read: (transaction) => listAnchoredAnnotations(transaction, articleId),
   });
+}
+
+/** Returns an entry for each annotation whose article exists, newest first. */
+export function useAnnotationEntries(): AnnotationEntry[] | undefined {
+  return useDatabaseQuery({
+    queryKey: ['annotationEntries'],
+    tables: ANNOTATION_TABLES,
+    read: listAnnotationEntries,
+  });
+}
+
+/** Returns null for a deleted note. */
+export function useNoteContent(target: NoteTarget): NoteContent | null | undefined {
+  return useDatabaseQuery({
+    queryKey: ['noteContent', target],
+    tables: ['highlights', 'notes'],
+    read: (transaction) => findNoteContent(transaction, target),
+  });
+}
+
+export function useSaveNote(): CommandMutation<NoteDraft, 'saved' | 'invalid-text'> {
+  return useCommand(saveNote, { tables: ['notes'] });
 }
 
 export function useAddHighlight(): CommandMutation<HighlightDraft, Highlight> {

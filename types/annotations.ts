@@ -54,3 +54,41 @@ export interface Annotations {
 export interface AnnotationRows extends Annotations {
   collectionItems: CollectionItem[];
 }
+
+export type NotePosition = Pick<Note, 'articleId' | 'paragraph' | 'highlightId'>;
+
+/** An existing note, or the position of a new one. */
+export type NoteTarget = { noteId: string } | NotePosition;
+
+/** The article text that an annotation refers to. */
+export interface Passage {
+  text: string;
+  /** Null for the opening words of a paragraph. */
+  colour: HighlightColour | null;
+  /** False when a content update has removed the text from the article. */
+  isAnchored: boolean;
+}
+
+/** What the note editor shows. `text` is empty for a new note. */
+export interface NoteContent {
+  articleTitle: string;
+  passage: Passage;
+  text: string;
+}
+
+/** An annotation as the lists show and share it. */
+export interface AnnotationEntry extends AnnotationReference, ParagraphReference {
+  articleTitle: string;
+  /** The offset of the passage in its paragraph. */
+  start: number;
+  passage: Passage;
+  /** The notes of a highlight, or the note itself. */
+  notes: Note[];
+  createdAt: string;
+}
+
+export interface AnnotationFilter {
+  kind: AnnotationKind | 'all';
+  articleId: string | null;
+  query: string;
+}

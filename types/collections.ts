@@ -21,3 +21,8 @@ export const collectionItemSchema = z.object({
 export type CollectionItem = z.infer<typeof collectionItemSchema>;
 
 export type CollectionItemReference = Pick<CollectionItem, 'kind' | 'refId'>;
+
+export interface ItemMove {
+  item: CollectionItem;
+  direction: 'up' | 'down';
+}

@@ -5,7 +5,9 @@ import type {
   AnnotationReference,
   AnnotationRows,
   Annotations,
+  Highlight,
   HighlightColour,
+  Note,
 } from '@/types/annotations';
 import type { Transaction } from '@/types/database';
 
@@ -37,6 +39,17 @@ export async function listAnnotationRows(
   const annotations = await listAnnotations(transaction, articleIds);
   const highlightIds = annotations.highlights.map((highlight) => highlight.id);
   return { ...annotations, collectionItems: await listHighlightItems(transaction, highlightIds) };
+}
+
+export function findHighlight(
+  transaction: Transaction,
+  highlightId: string | null,
+): Promise<Highlight | null> {
+  return transaction.getFirstAsync('SELECT * FROM highlights WHERE id = ?', [highlightId]);
+}
+
+export function findNote(transaction: Transaction, noteId: string): Promise<Note | null> {
+  return transaction.getFirstAsync('SELECT * FROM notes WHERE id = ?', [noteId]);
 }
 
 /** Returns the referenced row and the rows that depend on it. */

@@ -18,7 +18,7 @@ export function isHighlightAnchored(
 
 /** Whether the row's paragraph still contains its excerpt. */
 export function isParagraphAnchored(
-  { paragraph, excerpt }: Bookmark | Note,
+  { paragraph, excerpt }: Pick<Bookmark | Note, 'paragraph' | 'excerpt'>,
   paragraphs: readonly string[],
 ): boolean {
   return excerpt !== '' && (paragraphs[paragraph] ?? '').includes(excerpt);

@@ -1,9 +1,9 @@
+import type { NoteTarget } from '@/types/annotations';
 import type { CollectionItemReference } from '@/types/collections';
 
 export type AnnotationRouteParams = {
   Annotations: { articleId?: string } | undefined;
-  NoteEditor:
-    { noteId: string } | { articleId: string; paragraph: number; highlightId: string | null };
+  NoteEditor: NoteTarget;
   Collections: undefined;
   CollectionDetail: { collectionId: string };
   CollectionEditor: { collectionId?: string; firstItem?: CollectionItemReference } | undefined;

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ChoiceRow } from '@/components/ChoiceRow';
+import { Sheet } from '@/components/Sheet';
+import { ANNOTATION_STRINGS } from '@/constants/strings/annotations';
+import { ARTICLES } from '@/content/articles';
+import type { AnnotationEntry } from '@/types/annotations';
+import { groupBy } from '@/utils/groupBy';
+
+interface ArticleFilterSheetProps {
+  entries: readonly AnnotationEntry[];
+  articleId: string | null;
+  onSelect: (articleId: string | null) => void;
+  onClose: () => void;
+}
+
+/** Offers each article that has one of `entries`, with its count. */
+export function ArticleFilterSheet({
+  entries,
+  articleId,
+  onSelect,
+  onClose,
+}: ArticleFilterSheetProps): ReactElement {
+  const entriesByArticleId = groupBy(entries, (entry) => entry.articleId);
+  const options = [
+    { id: null, label: ANNOTATION_STRINGS.allArticles, entryCount: entries.length },
+    ...ARTICLES.map(({ id, titleTa }) => ({
+      id,
+      label: titleTa,
+      entryCount: entriesByArticleId.get(id)?.length ?? 0,
+    })).filter(({ entryCount }) => entryCount > 0),
+  ];
+  return (
+    <Sheet title={ANNOTATION_STRINGS.filterByArticle} onClose={onClose}>
+      <View role="radiogroup" aria-label={ANNOTATION_STRINGS.filterByArticle}>
+        {options.map(({ id, label, entryCount }) => (
+          <ChoiceRow
+            key={label}
+            role="radio"
+            label={label}
+            description={ANNOTATION_STRINGS.formatEntryCount(entryCount)}
+            isChecked={id === articleId}
+            onPress={() => onSelect(id)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

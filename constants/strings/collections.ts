@@ -1,0 +1,26 @@
+import { formatCount } from '@/constants/strings/common';
+
+export const COLLECTION_STRINGS = {
+  collection: 'தொகுப்பு',
+  newCollection: 'புதிய தொகுப்பு',
+  emptyTitle: 'இன்னும் தொகுப்புகள் இல்லை',
+  emptyMessage: 'பிடித்த கட்டுரைகளையும் வண்ணமிட்ட வரிகளையும் ஒரே இடத்தில் சேர்த்து வையுங்கள்.',
+  nameField: 'தொகுப்பின் பெயர்',
+  namePlaceholder: 'எ.கா. பேச்சுப் போட்டி',
+  duplicateName: 'இந்தப் பெயர் ஏற்கெனவே உள்ளது. வேறு பெயரை எழுதுங்கள்.',
+  rename: 'பெயரை மாற்று',
+  delete: 'தொகுப்பை நீக்கு',
+  deleteTitle: 'தொகுப்பை நீக்கவா?',
+  deleteMessage: 'தொகுப்பு மட்டுமே நீங்கும். கட்டுரைகளும் வண்ணமிட்ட வரிகளும் அப்படியே இருக்கும்.',
+  deleted: 'தொகுப்பு நீக்கப்பட்டது',
+  noItemsTitle: 'இன்னும் எதுவும் சேர்க்கவில்லை',
+  noItemsMessage: 'கட்டுரைகளை இங்கேயே சேர்க்கலாம். பிடித்த வரிகளைப் படிக்கும்போது சேர்க்கலாம்.',
+  addArticles: 'கட்டுரைகளைச் சேர்',
+  addToCollection: 'தொகுப்பில் சேர்',
+  wholeArticle: 'முழுக் கட்டுரை',
+  moveUp: 'மேலே நகர்த்து',
+  moveDown: 'கீழே நகர்த்து',
+  removeItem: 'தொகுப்பிலிருந்து நீக்கு',
+  itemRemoved: 'தொகுப்பிலிருந்து நீக்கப்பட்டது',
+  formatItemCount: (count: number): string => formatCount(count, 'பதிவு', 'பதிவுகள்'),
+};
