@@ -21,13 +21,29 @@ export const savedQuoteSchema = z.object({
 });
 export type SavedQuote = z.infer<typeof savedQuoteSchema>;
 
+export const CARD_ALIGNMENTS = ['left', 'center', 'right'] as const;
+
 export const shareCardSchema = z.object({
   id: idSchema,
   quoteId: idSchema,
   background: z.int().min(0).max(5),
   fontSize: z.int().positive(),
-  align: z.enum(['left', 'center', 'right']),
+  align: z.enum(CARD_ALIGNMENTS),
   imagePath: z.string(),
   createdAt: dateTimeSchema,
 });
 export type ShareCard = z.infer<typeof shareCardSchema>;
+
+/** What the user chooses in the studio. `fontSize` is in card units. */
+export type CardStyle = Pick<ShareCard, 'background' | 'fontSize' | 'align'>;
+
+/** A bundled or saved quote, as the list and the card show it. */
+export interface Quote {
+  id: string;
+  /** A thought of the app's subject, a thought of another speaker, or a saved passage. */
+  kind: 'subject' | 'other' | 'saved';
+  textTa: string;
+  creditTa: string;
+  contextTa: string | null;
+  articleId: string | null;
+}
