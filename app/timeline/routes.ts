@@ -1,3 +1,4 @@
+import { TimelineScreen } from '@/app/timeline/TimelineScreen';
 import type { RouteDefinition } from '@/types/navigation';
 
-export const TIMELINE_ROUTES: RouteDefinition[] = [];
+export const TIMELINE_ROUTES: RouteDefinition[] = [{ name: 'Timeline', component: TimelineScreen }];
