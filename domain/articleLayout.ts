@@ -2,6 +2,8 @@ import { clamp, sum } from '@/utils/number';
 
 /** A paragraph whose remaining height on screen is below this is no longer the top paragraph. */
 const TOP_PARAGRAPH_MIN_HEIGHT = 28;
+/** The space kept below revealed text, which is where a selection handle is drawn. */
+const REVEAL_MARGIN = 16;
 
 /** Measured heights in dp. The header, paragraphs and footer are stacked with no gaps. */
 export interface ArticleLayout {
@@ -12,15 +14,15 @@ export interface ArticleLayout {
   paragraphHeights: (number | undefined)[];
 }
 
-export interface ParagraphFrame {
+interface VerticalSpan {
   top: number;
   height: number;
 }
 
 /** Returns the frames of the leading paragraphs whose position is already known. */
-export function getParagraphFrames(layout: ArticleLayout): ParagraphFrame[] {
+export function getParagraphFrames(layout: ArticleLayout): VerticalSpan[] {
   if (layout.headerHeight === undefined) return [];
-  const frames: ParagraphFrame[] = [];
+  const frames: VerticalSpan[] = [];
   let top = layout.headerHeight;
   for (const height of layout.paragraphHeights) {
     if (height === undefined) break;
@@ -51,7 +53,7 @@ export function getParagraphScrollOffset(
   return clamp(maxOffset + layout.footerHeight, 0, frame.top);
 }
 
-export function getTopParagraph(frames: readonly ParagraphFrame[], scrollOffset: number): number {
+export function getTopParagraph(frames: readonly VerticalSpan[], scrollOffset: number): number {
   const index = frames.findIndex(
     ({ top, height }) => top + height - scrollOffset > TOP_PARAGRAPH_MIN_HEIGHT,
   );
@@ -63,7 +65,7 @@ export function getTopParagraph(frames: readonly ParagraphFrame[], scrollOffset:
  * without a frame count as below it, so a partly mounted article cannot be completed.
  */
 export function getPercentAbove(
-  frames: readonly ParagraphFrame[],
+  frames: readonly VerticalSpan[],
   wordCounts: readonly number[],
   y: number,
 ): number {
@@ -72,4 +74,17 @@ export function getPercentAbove(
     return frame ? Math.floor(wordCount * clamp((y - frame.top) / frame.height, 0, 1)) : 0;
   });
   return (100 * sum(countsAbove)) / sum(wordCounts);
+}
+
+/**
+ * Returns the scroll offset that centres `target`, or shows its start if it is taller than
+ * `viewport`. Returns null if it is already fully visible.
+ */
+export function getRevealOffset(target: VerticalSpan, viewport: VerticalSpan): number | null {
+  const isVisible =
+    target.top >= viewport.top &&
+    target.top + target.height + REVEAL_MARGIN <= viewport.top + viewport.height;
+  if (isVisible) return null;
+  const spaceAbove = Math.max((viewport.height - target.height) / 2, REVEAL_MARGIN);
+  return Math.max(target.top - spaceAbove, 0);
 }

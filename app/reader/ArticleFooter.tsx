@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyPointsCard } from '@/app/reader/KeyPointsCard';
 import { SourceList } from '@/app/reader/SourceList';
+import { StudyPrompt } from '@/app/reader/StudyPrompt';
 import { AppText } from '@/components/AppText';
 import { ArticleCard } from '@/components/ArticleCard';
 import { Button } from '@/components/Button';
@@ -28,6 +29,7 @@ export const ArticleFooter = memo(function ArticleFooter({
   return (
     <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.xl }]}>
       <KeyPointsCard keyPoints={article.keyPointsTa} />
+      <StudyPrompt articleId={article.id} />
       {nextArticle ? (
         <ArticleCard
           article={nextArticle}

@@ -1,10 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SelectionHint } from '@/app/reader/selection/SelectionHint';
 import { AppText } from '@/components/AppText';
 import { Cover } from '@/components/illustrations/Cover';
 import { SPACING } from '@/constants/layout';
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { ARTICLES } from '@/content/articles';
 import { getCategory } from '@/content/categories';
 import { useTheme } from '@/context/ThemeContext';
 import type { Article } from '@/types/content';
@@ -28,6 +30,7 @@ export const ArticleHeader = memo(function ArticleHeader({
         <View style={[styles.summary, { borderColor: colors.accent }]}>
           <AppText color="textSecondary">{article.summaryTa}</AppText>
         </View>
+        {article === ARTICLES[0] && <SelectionHint />}
       </View>
     </>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { ArticleFooter } from '@/app/reader/ArticleFooter';
@@ -13,21 +13,32 @@ import type { Article } from '@/types/content';
 const BATCH_SIZE = 3;
 const BATCH_DELAY_MS = 32;
 
-interface ArticleScrollViewProps {
+interface ArticleContentProps {
   article: Article;
   viewport: ArticleViewport;
   renderParagraph: (text: string, paragraphIndex: number) => ReactElement;
 }
 
-export function ArticleScrollView(props: ArticleScrollViewProps): ReactElement {
-  const { viewport } = props;
-  const { textScale } = useTheme();
+export function ArticleScrollView({
+  isScrollEnabled,
+  ...contentProps
+}: ArticleContentProps & { isScrollEnabled: boolean }): ReactElement {
+  const { viewport } = contentProps;
+  const { textScale, isMotionReduced } = useTheme();
   const { width } = useWindowDimensions();
   const isPositioned = useViewportState(viewport, 'isPositioned');
+  const scrollRef = useRef<ScrollView>(null);
+
+  useLayoutEffect(() => {
+    viewport.attachScrollView((y, isAnimated) =>
+      scrollRef.current?.scrollTo({ y, animated: isAnimated && !isMotionReduced }),
+    );
+  }, [viewport, isMotionReduced]);
 
   return (
     <ScrollView
-      ref={(scrollView) => viewport.attachScrollView(scrollView)}
+      ref={scrollRef}
+      scrollEnabled={isScrollEnabled}
       testID="article-scroll-view"
       scrollEventThrottle={16}
       onLayout={(event) => viewport.setHeight('viewportHeight', getHeight(event))}
@@ -36,16 +47,12 @@ export function ArticleScrollView(props: ArticleScrollViewProps): ReactElement {
       style={{ opacity: isPositioned ? 1 : 0 }}
     >
       {/* Remounting makes every part report its layout again, even one whose size is unchanged. */}
-      <ArticleContent key={`${width}:${textScale}`} {...props} />
+      <ArticleContent key={`${width}:${textScale}`} {...contentProps} />
     </ScrollView>
   );
 }
 
-function ArticleContent({
-  article,
-  viewport,
-  renderParagraph,
-}: ArticleScrollViewProps): ReactElement {
+function ArticleContent({ article, viewport, renderParagraph }: ArticleContentProps): ReactElement {
   const [mountedCount, setMountedCount] = useState(
     () => viewport.getState().topParagraph + BATCH_SIZE,
   );

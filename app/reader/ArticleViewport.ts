@@ -1,18 +1,25 @@
+import type { WordLayout } from '@/app/reader/WordLayout';
 import {
   type ArticleLayout,
   getParagraphFrames,
   getParagraphScrollOffset,
   getPercentAbove,
+  getRevealOffset,
   getTopParagraph,
 } from '@/domain/articleLayout';
 import type { ReadingPosition } from '@/types/reading';
+import type { TextRange } from '@/types/text';
 
 /** The time allowed for the native view to mount new content and report its earlier scrolls. */
 const SCROLL_SETTLE_MS = 120;
 const OFFSET_TOLERANCE = 2;
 
-interface ScrollView {
-  scrollTo(options: { y: number; animated: boolean }): void;
+type ScrollTo = (y: number, isAnimated: boolean) => void;
+
+interface TextTarget {
+  paragraphIndex: number;
+  wordLayout: WordLayout;
+  range: TextRange;
 }
 
 export interface ViewportState {
@@ -29,7 +36,7 @@ export interface ViewportState {
  */
 export class ArticleViewport {
   private readonly listeners = new Set<() => void>();
-  private scrollView: ScrollView | null = null;
+  private scrollTo?: ScrollTo;
   private layout: ArticleLayout;
   private state: ViewportState;
   private scrollOffset = 0;
@@ -39,6 +46,8 @@ export class ArticleViewport {
   private phase: 'measuring' | 'scrolling' | 'tracking' = 'measuring';
   /** False after a jump past `furthestPercent`, until that point has been on screen. */
   private isContiguous = false;
+  private activeTarget: TextTarget | null = null;
+  private openingTarget: TextTarget | null = null;
   private settleTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
@@ -56,9 +65,9 @@ export class ArticleViewport {
     };
   }
 
-  attachScrollView = (scrollView: ScrollView | null): void => {
-    this.scrollView = scrollView;
-  };
+  attachScrollView(scrollTo: ScrollTo): void {
+    this.scrollTo = scrollTo;
+  }
 
   subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
@@ -87,6 +96,7 @@ export class ArticleViewport {
     if (height === 0) return;
     this.layout[part] = height;
     this.applyLayout();
+    if (part === 'viewportHeight') this.revealTarget(this.activeTarget);
   }
 
   setParagraphHeight(paragraphIndex: number, height: number): void {
@@ -113,6 +123,35 @@ export class ArticleViewport {
     this.updateState();
   }
 
+  /** Scrolls `target` into view, and again if the viewport resizes. Returns a function to stop. */
+  keepInView(target: TextTarget): () => void {
+    this.activeTarget = target;
+    this.revealTarget(target);
+    return () => {
+      this.activeTarget = null;
+    };
+  }
+
+  /** Scrolls to `target` once, if the start paragraph is too tall for it to be visible. */
+  showOnOpen(target: TextTarget): void {
+    if (!this.state.isPositioned) this.openingTarget = target;
+  }
+
+  private revealTarget(target: TextTarget | null): void {
+    if (!target || this.phase !== 'tracking') return;
+    const paragraph = getParagraphFrames(this.layout)[target.paragraphIndex];
+    const edges = target.wordLayout.getEdgeFrames(target.range);
+    if (!paragraph || !edges) return;
+    const y = getRevealOffset(
+      {
+        top: paragraph.top + edges.first.y,
+        height: edges.last.y + edges.last.height - edges.first.y,
+      },
+      { top: this.scrollOffset, height: this.layout.viewportHeight ?? 0 },
+    );
+    if (y !== null) this.scrollTo?.(y, true);
+  }
+
   private applyLayout(): void {
     if (this.phase === 'measuring') this.restoreAnchor();
     if (this.phase !== 'measuring') this.updateState();
@@ -128,11 +167,13 @@ export class ArticleViewport {
 
     this.phase = 'scrolling';
     this.scrollOffset = y;
-    this.scrollView?.scrollTo({ y, animated: false });
+    this.scrollTo?.(y, false);
     // onLayout precedes the native mount, so the first scroll may be clamped to the old height.
     this.settleTimer = setTimeout(() => {
-      this.scrollView?.scrollTo({ y, animated: false });
+      this.scrollTo?.(y, false);
       this.startTracking();
+      this.revealTarget(this.activeTarget ?? this.openingTarget);
+      this.openingTarget = null;
     }, SCROLL_SETTLE_MS);
   }
 

@@ -9,14 +9,16 @@ import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { READER_STRINGS } from '@/constants/strings/reader';
 import { findArticle } from '@/content/articles';
+import { useArticleAnnotations } from '@/hooks/useAnnotations';
 import { useOpenLibrary } from '@/hooks/useOpenLibrary';
 import { useArticleProgress } from '@/hooks/useReadingProgress';
 import type { RouteProps } from '@/types/navigation';
 
 export function ReaderScreen({ route }: RouteProps<'Reader'>): ReactElement {
-  const { articleId, paragraphIndex } = route.params;
+  const { articleId, paragraphIndex, matchRanges } = route.params;
   const article = findArticle(articleId);
   const progress = useArticleProgress(articleId);
+  const annotations = useArticleAnnotations(articleId);
   const openLibrary = useOpenLibrary();
 
   if (!article) {
@@ -33,7 +35,7 @@ export function ReaderScreen({ route }: RouteProps<'Reader'>): ReactElement {
       </Screen>
     );
   }
-  if (progress === undefined) {
+  if (progress === undefined || !annotations) {
     return (
       <Screen>
         <LoadingIndicator />
@@ -47,6 +49,8 @@ export function ReaderScreen({ route }: RouteProps<'Reader'>): ReactElement {
     <ArticleReader
       key={`${articleId}:${paragraphIndex}`}
       article={article}
+      annotations={annotations}
+      matchRanges={matchRanges}
       startParagraph={startParagraph}
       storedPercent={progress?.percent ?? 0}
     />

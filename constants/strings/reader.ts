@@ -1,5 +1,41 @@
+import { formatCount } from '@/constants/strings/common';
+
 export const READER_STRINGS = {
+  bookmark: 'அடையாளம்',
+  bookmarkedParagraph: 'அடையாளம் இட்ட பத்தி',
+  bookmarkAdded: 'அடையாளம் இடப்பட்டது',
+  bookmarkRemoved: 'அடையாளம் நீக்கப்பட்டது',
+  listen: 'கேள்',
+  more: 'மேலும்',
+  addArticleToCollection: 'கட்டுரையைத் தொகுப்பில் சேர்',
+  articleAnnotations: 'இந்தக் கட்டுரையின் குறிப்புகள்',
+  selectionHint: 'ஒரு சொல்லை அழுத்திப் பிடித்தால் வண்ணமிடலாம்; குறிப்பும் எழுதலாம்.',
+
+  selectParagraph: 'பத்தியைத் தேர்ந்தெடு',
+  sentence: 'வாக்கியம்',
+  extendToSentence: 'வாக்கியம் முழுவதையும் தேர்ந்தெடு',
+  addWord: 'அடுத்த சொல்லையும் தேர்ந்தெடு',
+  removeWord: 'கடைசிச் சொல்லை விடு',
+  highlight: 'வண்ணமிடு',
+  removeHighlight: 'வண்ணத்தை நீக்கு',
+  colourNames: { yellow: 'மஞ்சள்', green: 'பச்சை', blue: 'நீலம்', pink: 'இளஞ்சிவப்பு' },
+  note: 'குறிப்பு',
+  addToCollection: 'தொகுப்பில் சேர்',
+  makeStudyCard: 'பயிற்சி அட்டை',
+  makeQuoteCard: 'பட அட்டை',
+  copy: 'நகலெடு',
+  copied: 'நகலெடுக்கப்பட்டது',
+  copyFailed: 'நகலெடுக்க முடியவில்லை. மீண்டும் முயலுங்கள்.',
+  formatSelectSentence: (ordinal: number): string => `${ordinal}ஆம் வாக்கியத்தைத் தேர்ந்தெடு`,
+  formatSelectHighlight: (ordinal: number): string => `வண்ணமிட்ட ${ordinal}ஆம் பகுதியைத் தேர்ந்தெடு`,
+  formatSelectedText: (text: string): string => `தேர்ந்தெடுத்தது: ${text}`,
+
   keyPoints: 'நினைவில் கொள்க',
+  studyTitle: 'படித்தது நினைவில் உள்ளதா?',
+  startPractice: 'விடையளித்துப் பார்',
+  addQuestionCards: 'பயிற்சி அட்டைகளாகச் சேர்',
+  formatQuestionCount: (count: number): string =>
+    `இந்தக் கட்டுரையிலிருந்து ${formatCount(count, 'கேள்வி', 'கேள்விகள்')}`,
   sources: 'ஆதாரங்கள்',
   provenance:
     'இந்த ஆதாரங்களைக் கொண்டு செயற்கை நுண்ணறிவு எழுதிய கட்டுரை இது. வரலாற்று அறிஞர் எவரும் இதைச் சரிபார்க்கவில்லை.',
