@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,8 +6,9 @@ import { RecentDaysStrip } from '@/app/home/RecentDaysStrip';
 import { AppText } from '@/components/AppText';
 import { HeroHeader } from '@/components/HeroHeader';
 import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { RADII, SPACING } from '@/constants/layout';
-import { COMMON_STRINGS } from '@/constants/strings/common';
+import { COMMON_STRINGS, FEATURE_NAMES } from '@/constants/strings/common';
 import { HOME_STRINGS } from '@/constants/strings/home';
 import { MAX_BAR_TEXT_SCALE } from '@/constants/typography';
 import { SUBJECT } from '@/content/subject';
@@ -15,6 +17,7 @@ import type { ReadingStreak } from '@/types/reading';
 
 /** `streak` is omitted until the user has opened an article. */
 export function HomeHeader({ streak }: { streak?: ReadingStreak }): ReactElement {
+  const navigation = useNavigation();
   const { colors, outline } = useTheme();
   return (
     <HeroHeader isOverlapped>
@@ -46,6 +49,12 @@ export function HomeHeader({ streak }: { streak?: ReadingStreak }): ReactElement
               </AppText>
             </View>
           )}
+          <IconButton
+            icon="settings-outline"
+            color="onHeader"
+            label={FEATURE_NAMES.settings}
+            onPress={() => navigation.navigate('Settings')}
+          />
         </View>
         <AppText color="onHeaderSecondary">{SUBJECT.taglineTa}</AppText>
       </View>
@@ -55,7 +64,7 @@ export function HomeHeader({ streak }: { streak?: ReadingStreak }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
   title: { flex: 1 },
   streak: {
     flexDirection: 'row',

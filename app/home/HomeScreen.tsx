@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -5,17 +6,31 @@ import { AdBannerSlot } from '@/app/home/AdBannerSlot';
 import { ContinueReadingCard } from '@/app/home/ContinueReadingCard';
 import { FirstArticleCard } from '@/app/home/FirstArticleCard';
 import { HomeHeader } from '@/app/home/HomeHeader';
+import { LinkCard } from '@/app/home/LinkCard';
+import { StudyTiles } from '@/app/home/StudyTiles';
+import { BadgeMedal } from '@/components/BadgeMedal';
 import { HeroStatusBar } from '@/components/HeroHeader';
 import { LoadingIndicator } from '@/components/LoadingIndicator';
+import { ShortcutGrid } from '@/components/ShortcutGrid';
 import { SCREEN_CONTENT } from '@/constants/layout';
+import { HOME_SHORTCUTS } from '@/constants/menu';
+import { HOME_STRINGS } from '@/constants/strings/home';
 import { ARTICLES, findArticle } from '@/content/articles';
 import { findNextUnreadArticle } from '@/domain/readingProgress';
+import { useLatestBadge } from '@/hooks/useBadges';
+import { useDailyQuizStatus } from '@/hooks/useQuizzes';
 import { useReadingProgressRows, useReadingStreak } from '@/hooks/useReadingProgress';
+import { useCardSummary } from '@/hooks/useStudyCards';
 
 export function HomeScreen(): ReactElement {
+  const navigation = useNavigation();
   const progressRows = useReadingProgressRows();
   const streak = useReadingStreak();
-  if (!progressRows || !streak) return <LoadingIndicator />;
+  const quizStatus = useDailyQuizStatus();
+  const cardSummary = useCardSummary();
+  const latestBadge = useLatestBadge();
+  if (!progressRows || !streak || !quizStatus || !cardSummary || latestBadge === undefined)
+    return <LoadingIndicator />;
 
   const lastProgress = progressRows.find((row) => findArticle(row.articleId));
   const lastArticle = lastProgress && findArticle(lastProgress.articleId);
@@ -38,6 +53,22 @@ export function HomeScreen(): ReactElement {
           ) : (
             <FirstArticleCard />
           )}
+          <StudyTiles quizStatus={quizStatus} cardSummary={cardSummary} />
+          {latestBadge && (
+            <LinkCard
+              illustration={<BadgeMedal icon={latestBadge.icon} size={48} />}
+              overline={HOME_STRINGS.latestBadge}
+              title={latestBadge.nameTa}
+              onPress={() => navigation.navigate('Achievements')}
+            />
+          )}
+          <ShortcutGrid
+            isRaised
+            shortcuts={HOME_SHORTCUTS.map((entry) => ({
+              ...entry,
+              onPress: () => navigation.navigate(entry.route),
+            }))}
+          />
           <AdBannerSlot />
         </View>
       </ScrollView>
