@@ -12,10 +12,18 @@ import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useToast } from '@/context/ToastContext';
 
+interface NoVoiceDialogProps {
+  title?: string;
+  onClose: () => void;
+}
+
 /** Explains how to install a Tamil voice. Only Android lets an app open the speech settings. */
-export function NoVoiceDialog({ onClose }: { onClose: () => void }): ReactElement {
+export function NoVoiceDialog({
+  title = NO_VOICE_STRINGS.title,
+  onClose,
+}: NoVoiceDialogProps): ReactElement {
   const { speech } = useServices();
-  const { colors, outline } = useTheme();
+  const { colors, outline, isLargeText } = useTheme();
   const { showToast } = useToast();
 
   function openSettings(): void {
@@ -30,8 +38,8 @@ export function NoVoiceDialog({ onClose }: { onClose: () => void }): ReactElemen
   const steps = isIos ? NO_VOICE_STRINGS.iosSteps : NO_VOICE_STRINGS.androidSteps;
   return (
     <Dialog
-      illustration={<IconTile name="volume-mute-outline" size={64} />}
-      title={NO_VOICE_STRINGS.title}
+      illustration={isLargeText ? undefined : <IconTile name="volume-mute-outline" size={64} />}
+      title={title}
       message={NO_VOICE_STRINGS.message}
       confirmButton={
         isIos

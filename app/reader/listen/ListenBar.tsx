@@ -6,6 +6,7 @@ import { ListenNotice } from '@/app/reader/listen/ListenNotice';
 import { PlayButton } from '@/app/reader/listen/PlayButton';
 import { SPEED_BUTTON_WIDTH, SpeedButton } from '@/app/reader/listen/SpeedButton';
 import type { Listen } from '@/app/reader/listen/useListen';
+import { VoiceHelpButton } from '@/app/reader/listen/VoiceHelpButton';
 import { IconButton } from '@/components/IconButton';
 import { NoVoiceDialog } from '@/components/NoVoiceDialog';
 import { RADII, SHADOWS, SPACING } from '@/constants/layout';
@@ -29,6 +30,7 @@ export function ListenBar({ listen }: { listen: Listen }): ReactElement | null {
     >
       <View style={styles.content}>
         <ListenNotice status={listen.status} />
+        {listen.status === 'failed' && <VoiceHelpButton />}
         <View role="toolbar" aria-label={LISTEN_STRINGS.controls} style={styles.controls}>
           <SpeedButton />
           <IconButton

@@ -12,8 +12,8 @@ import { useUpdateSettings } from '@/hooks/useStoredSettings';
 
 export const SPEED_BUTTON_WIDTH = 64;
 
-/** Keeps the widest label, 1.25×, on one line of a 320 dp screen. */
-const MAX_LABEL_SCALE = 1.3;
+/** Keeps the widest label, 1.25×, within `SPEED_BUTTON_WIDTH`. */
+const MAX_LABEL_SCALE = 1.2;
 
 export function SpeedButton(): ReactElement {
   const { colors, outline } = useTheme();
