@@ -14,6 +14,10 @@ import { clamp } from '@/utils/number';
 export const QUESTION_COUNTS: Record<QuizMode, number> = { daily: 5, timed: 10 };
 export const TIME_LIMIT_SECONDS = 120;
 
+const HIGH_RATING_RATIO = 0.8;
+const MEDIUM_RATING_RATIO = 0.5;
+type ScoreRating = 'perfect' | 'high' | 'medium' | 'low';
+
 /** Returns whole seconds. The result is negative when the clock was set back past `startedAt`. */
 export function getElapsedSeconds(startedAt: string, now: Date): number {
   return Math.floor((now.getTime() - Date.parse(startedAt)) / 1000);
@@ -87,4 +91,10 @@ export function scoreQuiz(
     durationSec: getDurationSeconds(startedAt, finishedAt),
     finishedAt: finishedAt.toISOString(),
   };
+}
+
+export function getScoreRating(score: number, questionCount: number): ScoreRating {
+  if (score >= questionCount) return 'perfect';
+  if (score / questionCount >= HIGH_RATING_RATIO) return 'high';
+  return score / questionCount >= MEDIUM_RATING_RATIO ? 'medium' : 'low';
 }

@@ -52,3 +52,11 @@ export interface QuizItem {
   question: QuizQuestion;
   answer: number;
 }
+
+export interface ResultSummary {
+  score: number;
+  questionCount: number;
+  durationSec: number;
+  /** Undefined for a practice round, which is not stored. */
+  bestScore?: number;
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { MedalReveal } from '@/app/achievements/MedalReveal';
+import { Dialog } from '@/components/Dialog';
+import { ACHIEVEMENT_STRINGS } from '@/constants/strings/achievements';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { usePendingCelebration } from '@/hooks/useBadges';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
+import type { RouteName, TabParams } from '@/types/navigation';
+
+/** The screens that users return to after earning a badge. None runs a task or a share sheet. */
+const INTERRUPTIBLE_ROUTES: readonly (string | undefined)[] = [
+  'Home',
+  'Library',
+  'QuizHub',
+  'Cards',
+  'Quotes',
+  'Achievements',
+] satisfies (RouteName | keyof TabParams)[];
+
+/** Shows each newly earned badge once, as soon as the focused `routeName` can be interrupted. */
+export function BadgeCelebration({ routeName }: { routeName?: string }): ReactElement | null {
+  const navigation = useNavigation();
+  const isAppActive = useIsAppActive();
+  const celebration = usePendingCelebration();
+  if (!celebration || !isAppActive || !INTERRUPTIBLE_ROUTES.includes(routeName)) return null;
+
+  const { badge, dismiss } = celebration;
+  return (
+    <Dialog
+      illustration={<MedalReveal key={badge.id} icon={badge.icon} />}
+      title={badge.nameTa}
+      message={ACHIEVEMENT_STRINGS.celebrationMessage}
+      confirmButton={{
+        variant: 'accent',
+        label: ACHIEVEMENT_STRINGS.showBadges,
+        onPress: () => {
+          dismiss();
+          navigation.navigate('Achievements');
+        },
+      }}
+      cancelLabel={COMMON_STRINGS.close}
+      onCancel={dismiss}
+    />
+  );
+}

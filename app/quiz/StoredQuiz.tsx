@@ -1,0 +1,47 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { Countdown } from '@/app/quiz/question/Countdown';
+import { QuestionView } from '@/app/quiz/question/QuestionView';
+import { LoadingIndicator } from '@/components/LoadingIndicator';
+import { Screen } from '@/components/Screen';
+import { QUIZ_STRINGS } from '@/constants/strings/quiz';
+import { QUESTIONS } from '@/content/questions';
+import { listQuizItems } from '@/domain/quiz';
+import { useAnswerQuestion, useLatestQuiz } from '@/hooks/useQuizzes';
+import { type QuizMode, UNANSWERED } from '@/types/quiz';
+
+/** Runs the started quiz of `mode`, storing each answer, and then opens its result. */
+export function StoredQuiz({ mode }: { mode: QuizMode }): ReactElement {
+  const navigation = useNavigation();
+  const quiz = useLatestQuiz(mode);
+  const { mutate: answerQuestion } = useAnswerQuestion();
+  const [isResultRequested, setIsResultRequested] = useState(false);
+
+  // The last answer's feedback stays until the user leaves it, but a timeout ends the quiz at once.
+  useEffect(() => {
+    if (!quiz || !('finishedAt' in quiz)) return;
+    const isTimedOut = quiz.answers.includes(UNANSWERED);
+    if (isTimedOut || isResultRequested) {
+      navigation.dispatch(StackActions.replace('QuizResult', { attemptId: quiz.id }));
+    }
+  }, [quiz, isResultRequested, navigation]);
+
+  if (!quiz) {
+    return (
+      <Screen isModal title={QUIZ_STRINGS.modeNames[mode]}>
+        <LoadingIndicator />
+      </Screen>
+    );
+  }
+  return (
+    <QuestionView
+      items={listQuizItems(quiz, QUESTIONS)}
+      timer={mode === 'timed' && 'startedAt' in quiz && <Countdown startedAt={quiz.startedAt} />}
+      onAnswer={(questionIndex, optionIndex) =>
+        answerQuestion({ mode, questionIndex, optionIndex })
+      }
+      onFinish={() => setIsResultRequested(true)}
+    />
+  );
+}

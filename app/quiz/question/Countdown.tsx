@@ -1,0 +1,30 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { formatDuration } from '@/app/quiz/formatting';
+import { HeaderPill } from '@/components/HeaderPill';
+import { QUIZ_STRINGS } from '@/constants/strings/quiz';
+import { getRemainingSeconds } from '@/domain/quiz';
+import { useElapsedSeconds } from '@/hooks/useElapsedSeconds';
+
+const WARNING_SECONDS = 15;
+
+export function Countdown({ startedAt }: { startedAt: string }): ReactElement {
+  const remainingSeconds = getRemainingSeconds(useElapsedSeconds(startedAt));
+  const label = QUIZ_STRINGS.formatRemainingTime(remainingSeconds);
+  const isUrgent = remainingSeconds <= WARNING_SECONDS;
+
+  useEffect(() => {
+    if (remainingSeconds === WARNING_SECONDS) AccessibilityInfo.announceForAccessibility(label);
+  }, [remainingSeconds, label]);
+
+  return (
+    <HeaderPill
+      role="timer"
+      aria-label={label}
+      icon={isUrgent ? 'alarm' : 'timer-outline'}
+      value={formatDuration(remainingSeconds)}
+      isUrgent={isUrgent}
+    />
+  );
+}

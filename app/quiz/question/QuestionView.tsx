@@ -1,0 +1,104 @@
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  AccessibilityInfo,
+  type LayoutChangeEvent,
+  type ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+
+import { DoubleTapGuard } from '@/app/quiz/DoubleTapGuard';
+import { AnswerFeedback } from '@/app/quiz/question/AnswerFeedback';
+import { OptionButton } from '@/app/quiz/question/OptionButton';
+import { ProgressSegments } from '@/app/quiz/question/ProgressSegments';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { SPACING } from '@/constants/layout';
+import { QUIZ_STRINGS } from '@/constants/strings/quiz';
+import { useTheme } from '@/context/ThemeContext';
+import { type QuizItem, UNANSWERED } from '@/types/quiz';
+
+/** Below this window height, divided by the text scale, fixed feedback would hide the options. */
+const MIN_FIXED_FEEDBACK_HEIGHT = 600;
+
+interface QuestionViewProps {
+  items: readonly QuizItem[];
+  timer?: ReactNode;
+  onAnswer: (questionIndex: number, optionIndex: number) => void;
+  onFinish: () => void;
+}
+
+/** Steps through `items` from the first unanswered one, with feedback after each answer. */
+export function QuestionView({
+  items,
+  timer,
+  onAnswer,
+  onFinish,
+}: QuestionViewProps): ReactElement {
+  const { textScale, isMotionReduced } = useTheme();
+  const isFeedbackFixed = useWindowDimensions().height / textScale >= MIN_FIXED_FEEDBACK_HEIGHT;
+  const scrollRef = useRef<ScrollView>(null);
+  const firstUnansweredIndex = items.findIndex(({ answer }) => answer === UNANSWERED);
+  const [questionIndex, setQuestionIndex] = useState(Math.max(firstUnansweredIndex, 0));
+
+  const item = items[questionIndex];
+  if (!item) throw new Error(`questionIndex ${questionIndex} is outside ${items.length} items`);
+  const { promptTa, options } = item.question;
+  const isAnswered = item.answer !== UNANSWERED;
+  const isLastQuestion = questionIndex === items.length - 1;
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(promptTa), [promptTa]);
+
+  function scrollToFeedback({ nativeEvent }: LayoutChangeEvent): void {
+    const y = nativeEvent.layout.y - SPACING.md;
+    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }
+
+  const footer = isAnswered && (
+    <>
+      {isFeedbackFixed && <AnswerFeedback item={item} />}
+      <Button
+        label={isLastQuestion ? QUIZ_STRINGS.showResult : QUIZ_STRINGS.nextQuestion}
+        onPress={isLastQuestion ? onFinish : () => setQuestionIndex(questionIndex + 1)}
+      />
+    </>
+  );
+
+  return (
+    <DoubleTapGuard layoutKey={`${questionIndex}:${isAnswered}`}>
+      <Screen
+        isModal
+        title={QUIZ_STRINGS.formatQuestionNumber(questionIndex + 1, items.length)}
+        headerActions={timer}
+        footer={footer}
+      >
+        <ScreenScrollView key={questionIndex} ref={scrollRef}>
+          <ProgressSegments items={items} currentIndex={questionIndex} />
+          <AppText role="heading" variant="heading" style={styles.prompt}>
+            {promptTa}
+          </AppText>
+          {options.map((option, optionIndex) => (
+            <OptionButton
+              key={option}
+              item={item}
+              optionIndex={optionIndex}
+              onPress={() => onAnswer(questionIndex, optionIndex)}
+            />
+          ))}
+          {isAnswered && !isFeedbackFixed && (
+            <View onLayout={scrollToFeedback}>
+              <AnswerFeedback item={item} />
+            </View>
+          )}
+        </ScreenScrollView>
+      </Screen>
+    </DoubleTapGuard>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { marginVertical: SPACING.sm },
+});

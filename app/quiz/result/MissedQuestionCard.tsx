@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { SPACING } from '@/constants/layout';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { QUIZ_STRINGS } from '@/constants/strings/quiz';
+import { useTheme } from '@/context/ThemeContext';
+import type { QuizItem } from '@/types/quiz';
+
+/** A missed question and its correct answer. It opens the paragraph that the answer comes from. */
+export function MissedQuestionCard({ item }: { item: QuizItem }): ReactElement {
+  const navigation = useNavigation();
+  const { isLargeText } = useTheme();
+  const { promptTa, options, correctIndex, articleId, paragraphIndex } = item.question;
+  const givenAnswer = options[item.answer];
+  const linkProps = articleId !== null && {
+    accessibilityHint: COMMON_STRINGS.readArticle,
+    onPress: () => navigation.navigate('Reader', { articleId, paragraphIndex }),
+  };
+
+  return (
+    <Card {...linkProps} style={[styles.card, !isLargeText && styles.horizontal]}>
+      <View style={[styles.text, !isLargeText && styles.fill]}>
+        <AppText>{promptTa}</AppText>
+        <AppText variant="label" weight="bold" color="primary">
+          {options[correctIndex]}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {givenAnswer ? QUIZ_STRINGS.formatGivenAnswer(givenAnswer) : QUIZ_STRINGS.unanswered}
+        </AppText>
+      </View>
+      {linkProps && <IconTile name="book-outline" />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, paddingVertical: SPACING.md },
+  horizontal: { flexDirection: 'row', alignItems: 'center' },
+  text: { gap: 2 },
+  fill: { flex: 1 },
+});

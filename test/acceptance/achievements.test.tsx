@@ -1,0 +1,126 @@
+import { screen } from '@testing-library/react-native';
+
+import { ARTICLES } from '@/content/articles';
+import { findBadge } from '@/content/badges';
+import { advanceTime } from '@/test/clock';
+import { silenceErrorLog } from '@/test/console';
+import { createTestDatabase, TEST_NOW } from '@/test/database';
+import { setAppState } from '@/test/device';
+import { buildActiveQuizRow, buildAttemptRow } from '@/test/factories/quiz';
+import { answerQuestions, renderStartedQuiz } from '@/test/quiz';
+import { openArticle } from '@/test/reader';
+import { closeApp, openMenuEntry, press, renderApp } from '@/test/renderApp';
+
+const CELEBRATION_MESSAGE = /புதிய பதக்கம் பெற்றுள்ளீர்கள்/;
+
+async function renderWithPendingBadges(...badgeIds) {
+  const db = await createTestDatabase();
+  const earnedAt = TEST_NOW.toISOString();
+  const rows = badgeIds.map((badgeId) => ({ badgeId, earnedAt, isCelebrationPending: 1 }));
+  await db.insertRows('earnedBadges', rows);
+  return renderApp({ db });
+}
+
+describe('the grid', () => {
+  test('has 8 locked badges on a fresh install', async () => {
+    await renderApp();
+
+    await openMenuEntry('பதக்கங்கள்');
+
+    expect(screen.getAllByLabelText(/இன்னும் பெறவில்லை/)).toHaveLength(8);
+  });
+
+  test('shows the condition and progress of a locked badge', async () => {
+    const db = await createTestDatabase();
+    await db.insertRows('quizAttempts', [buildAttemptRow({ mode: 'timed', score: 6 })]);
+    await renderApp({ db });
+
+    await openMenuEntry('பதக்கங்கள்');
+
+    expect(screen.getByText(findBadge('timed-quiz-eight').conditionTa)).toBeOnTheScreen();
+    expect(screen.getByText('6/8')).toBeOnTheScreen();
+  });
+});
+
+describe('the celebration', () => {
+  test('waits until the user leaves the quiz result', async () => {
+    await renderStartedQuiz('daily');
+    await answerQuestions(Array(5).fill('correct'));
+    expect(screen.queryByText(CELEBRATION_MESSAGE)).toBeNull();
+
+    await press('முடிந்தது');
+
+    expect(screen.getByRole('heading', { name: 'முழு மதிப்பெண்' })).toBeOnTheScreen();
+  });
+
+  test('waits until the user leaves the Reader', async () => {
+    await renderApp();
+    await openArticle(ARTICLES[0].id, { viewportHeight: 10_000 });
+    await setAppState('background');
+    await setAppState('active');
+    expect(screen.queryByText(CELEBRATION_MESSAGE)).toBeNull();
+
+    await press('பின் செல்');
+
+    expect(screen.getByRole('heading', { name: 'முதல் அடி' })).toBeOnTheScreen();
+  });
+
+  test('does not interrupt a daily quiz when an expiring timed quiz earns a badge', async () => {
+    const db = await createTestDatabase();
+    await db.insertRows('activeQuizzes', [buildActiveQuizRow({ correctCount: 8 })]);
+    await renderStartedQuiz('daily', { db });
+
+    await advanceTime(120_000);
+
+    expect(await db.selectRows('earnedBadges')).toHaveLength(1);
+    expect(screen.queryByText(CELEBRATION_MESSAGE)).toBeNull();
+  });
+
+  test('waits until the app is active', async () => {
+    await setAppState('background');
+    await renderWithPendingBadges('first-article');
+    expect(screen.queryByText(CELEBRATION_MESSAGE)).toBeNull();
+
+    await setAppState('active');
+
+    expect(screen.getByText(CELEBRATION_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('is not repeated after a relaunch', async () => {
+    const { db } = await renderWithPendingBadges('first-article');
+    await press('மூடு');
+    await closeApp();
+
+    await renderApp({ db });
+
+    expect(screen.queryByText(CELEBRATION_MESSAGE)).toBeNull();
+  });
+
+  test('shows several badges one after another', async () => {
+    await renderWithPendingBadges('first-article', 'fifty-reviews');
+    expect(screen.getByRole('heading', { name: 'முதல் அடி' })).toBeOnTheScreen();
+
+    await press('மூடு');
+
+    expect(screen.getByRole('heading', { name: 'நினைவாற்றல்' })).toBeOnTheScreen();
+  });
+
+  test('leads to the earned badge in the grid', async () => {
+    await renderWithPendingBadges('first-article');
+
+    await press('பதக்கங்களைப் பார்');
+
+    expect(screen.getByLabelText('முதல் அடி, பெற்ற பதக்கம், ஜூலை 15, 2027')).toBeOnTheScreen();
+    expect(screen.queryByText(CELEBRATION_MESSAGE)).toBeNull();
+  });
+
+  test('closes even when its dismissal cannot be stored', async () => {
+    silenceErrorLog();
+    const { db } = await renderWithPendingBadges('first-article');
+    db.failStatements(/UPDATE earnedBadges/);
+
+    await press('மூடு');
+
+    expect(screen.queryByText(CELEBRATION_MESSAGE)).toBeNull();
+  });
+});
