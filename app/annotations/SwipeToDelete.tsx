@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -15,6 +15,8 @@ import { playHaptic } from '@/services/haptics';
 
 /** Also the drag distance in dp that deletes. */
 const ACTION_WIDTH = 104;
+const WITH_MOTION = { reduceMotion: ReduceMotion.Never };
+const WITHOUT_MOTION = { reduceMotion: ReduceMotion.Always };
 
 /** Calls `onDelete` when its card is swiped to the left. The card must also have a delete button. */
 export function SwipeToDelete({
@@ -22,6 +24,7 @@ export function SwipeToDelete({
   children,
 }: PropsWithChildren<{ onDelete: () => void }>): ReactElement {
   const { isMotionReduced } = useTheme();
+  const { width } = useWindowDimensions();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   function deleteRow(): void {
@@ -35,9 +38,9 @@ export function SwipeToDelete({
     <ReanimatedSwipeable
       ref={swipeableRef}
       rightThreshold={ACTION_WIDTH}
-      animationOptions={{
-        reduceMotion: isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never,
-      }}
+      // Leaves every rightward drag to the back gesture of iOS.
+      dragOffsetFromLeftEdge={width}
+      animationOptions={isMotionReduced ? WITHOUT_MOTION : WITH_MOTION}
       renderRightActions={() => <DeleteAction />}
       onSwipeableWillOpen={deleteRow}
       containerStyle={styles.container}
