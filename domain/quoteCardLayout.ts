@@ -16,6 +16,8 @@ const MAX_CREDIT_FONT_SIZE = 14;
 const MAX_QUOTE_HEIGHT = TEXT_AREA.height - CREDIT_HEIGHT;
 /** Leaves 3 % free, because Android rounds a font size up to whole pixels. */
 const MAX_LINE_WIDTH = TEXT_AREA.width * 0.97;
+/** Text at the largest size that fits looks crowded, so the default is this fraction of it. */
+const DEFAULT_FONT_SIZE_RATIO = 0.9;
 const BALANCE_STEP_EM = 0.25;
 
 export interface MeasuredWord {
@@ -43,12 +45,13 @@ export interface CardTextLayout {
  */
 export function layOutCardText(
   { words, creditWidthEm }: CardTextMetrics,
-  requestedFontSize: number,
+  requestedFontSize?: number,
 ): CardTextLayout | null {
   const maxFontSize = findMaxFontSize(words);
   if (maxFontSize === null) return null;
 
-  const fontSize = clamp(requestedFontSize, MIN_CARD_FONT_SIZE, maxFontSize);
+  const defaultFontSize = Math.round(maxFontSize * DEFAULT_FONT_SIZE_RATIO);
+  const fontSize = clamp(requestedFontSize ?? defaultFontSize, MIN_CARD_FONT_SIZE, maxFontSize);
   const fittedCreditFontSize = Math.floor(MAX_LINE_WIDTH / creditWidthEm);
   return {
     lines: wrapWordsEvenly(words, MAX_LINE_WIDTH / fontSize),

@@ -12,14 +12,15 @@ import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SPACING } from '@/constants/layout';
 import { CARD_STUDIO_STRINGS } from '@/constants/strings/quotes';
 import { useServices } from '@/context/ServicesContext';
-import { type CardTextMetrics, layOutCardText } from '@/domain/quoteCardLayout';
+import { type CardTextMetrics, layOutCardText, MIN_CARD_FONT_SIZE } from '@/domain/quoteCardLayout';
 import { useFileExport } from '@/hooks/useFileExport';
 import { useRecordShareCard } from '@/hooks/useShareCards';
 import type { CardStyle, Quote } from '@/types/quotes';
 
 interface CardStudioProps {
   quote: Quote;
-  initialStyle: CardStyle;
+  /** A missing field takes its default. */
+  initialStyle: Partial<CardStyle>;
 }
 
 export function CardStudio({ quote, initialStyle }: CardStudioProps): ReactElement {
@@ -29,9 +30,10 @@ export function CardStudio({ quote, initialStyle }: CardStudioProps): ReactEleme
   const [requestedStyle, setRequestedStyle] = useState(initialStyle);
   const [metrics, setMetrics] = useState<CardTextMetrics>();
   const textLayout = metrics && layOutCardText(metrics, requestedStyle.fontSize);
-  const cardStyle = {
-    ...requestedStyle,
-    fontSize: textLayout?.fontSize ?? requestedStyle.fontSize,
+  const cardStyle: CardStyle = {
+    background: requestedStyle.background ?? 0,
+    fontSize: textLayout?.fontSize ?? MIN_CARD_FONT_SIZE,
+    align: requestedStyle.align ?? 'center',
   };
 
   const fileExport = useFileExport({

@@ -9,9 +9,7 @@ import { CARD_STUDIO_STRINGS } from '@/constants/strings/quotes';
 import { useSavedQuote } from '@/hooks/useSavedQuotes';
 import { useLatestCardStyle } from '@/hooks/useShareCards';
 import type { RouteProps } from '@/types/navigation';
-import { type CardStyle, passageTextSchema } from '@/types/quotes';
-
-const DEFAULT_CARD_STYLE: CardStyle = { background: 0, fontSize: 28, align: 'center' };
+import { passageTextSchema } from '@/types/quotes';
 
 export function CardStudioScreen({ route }: RouteProps<'CardStudio'>): ReactElement {
   const { quoteId } = route.params;
@@ -29,7 +27,5 @@ export function CardStudioScreen({ route }: RouteProps<'CardStudio'>): ReactElem
   if (!quote) throw new Error(`No bundled or saved quote has the id ${quoteId}`);
   // A restored backup can hold a passage of any length.
   if (!passageTextSchema.safeParse(quote.textTa).success) return <PassageTooLong />;
-  return (
-    <CardStudio key={quoteId} quote={quote} initialStyle={latestStyle ?? DEFAULT_CARD_STYLE} />
-  );
+  return <CardStudio key={quoteId} quote={quote} initialStyle={latestStyle ?? {}} />;
 }

@@ -24,7 +24,7 @@ export const QuoteListItem = memo(function QuoteListItem({
   const navigation = useNavigation();
   const { colors } = useTheme();
   return (
-    <Card style={styles.card}>
+    <Card testID="quote-list-item" style={styles.card}>
       <View style={styles.body}>
         <AppText variant="heading" weight="semibold">
           {textTa}
@@ -53,7 +53,7 @@ export const QuoteListItem = memo(function QuoteListItem({
         </View>
       </View>
       <Divider />
-      <View testID={`quote-actions-${id}`} style={styles.actions}>
+      <View style={styles.actions}>
         <Button
           variant="text"
           icon="image-outline"

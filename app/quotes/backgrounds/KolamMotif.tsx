@@ -25,11 +25,11 @@ interface KolamPaths {
 /** Builds the line around one dot. It crosses over towards each neighbour and curves elsewhere. */
 function buildLoop([x, y]: Point, hasNeighbours: boolean[]): string {
   const sides = hasNeighbours.map((hasNeighbour, sideIndex) => {
-    const crossing = getPolarPoint(x, y, DOT_SPACING / 2, sideIndex / 4);
-    const end = getPolarPoint(x, y, LOOP_RADIUS, sideIndex / 4 + 1 / 8);
+    const crossing = getPolarPoint(x, y, DOT_SPACING / 2, sideIndex / 4).join(' ');
+    const end = getPolarPoint(x, y, LOOP_RADIUS, sideIndex / 4 + 1 / 8).join(' ');
     return hasNeighbour ? `L${crossing}L${end}` : `A${LOOP_RADIUS} ${LOOP_RADIUS} 0 0 1 ${end}`;
   });
-  return `M${getPolarPoint(x, y, LOOP_RADIUS, -1 / 8)}${sides.join('')}`;
+  return `M${getPolarPoint(x, y, LOOP_RADIUS, -1 / 8).join(' ')}${sides.join('')}`;
 }
 
 /** Builds a sikku kolam with a dot at each `o` of `rows`. The origin is the top left position. */
@@ -58,13 +58,12 @@ const CREST = buildKolam([
 ]);
 // prettier-ignore
 const CORNER = buildKolam([
-  'ooooo',
-  'o.o..',
-  'ooo..',
-  'o....',
-  'o....',
+  'oooo',
+  'ooo.',
+  'ooo.',
+  'o...',
 ]);
-const FRAME = 'M22 82v196M338 82v196M82 338h58M220 338h58';
+const FRAME = 'M22 70v220M338 70v220M70 338h70M220 338h70';
 
 function Kolam({ paths, ...placement }: PlacementProps & { paths: KolamPaths }): ReactElement {
   return (

@@ -1,37 +1,36 @@
 import type { ReactElement } from 'react';
 import { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import {
-  buildCircle,
-  buildPolyline,
-  getPolarPoint,
-  repeatPath,
-} from '@/components/illustrations/geometry';
+import { buildPolyline, getPolarPoint, repeatPath } from '@/components/illustrations/geometry';
 import { AMBER, ORANGE } from '@/components/illustrations/palette';
 import { Birds } from '@/components/illustrations/parts/Birds';
 import { Placement, type PlacementProps } from '@/components/illustrations/parts/Placement';
 
 const SILHOUETTE = '#2b0c0a';
-const FROND_COUNT = 11;
+const FROND_COUNT = 9;
 const FROND_VERTEX_COUNT = 19;
 /** The angle that one fan-shaped frond spans, in turns. */
-const FROND_SPREAD = 0.5;
+const FROND_SPREAD = 0.46;
 
 /** Builds a frond that points `turns` clockwise from the x axis, with its stalk at the origin. */
 function buildFrond(turns: number, stalkLength: number): string {
   const [x, y] = getPolarPoint(0, 0, stalkLength, turns);
-  const outline = Array.from({ length: FROND_VERTEX_COUNT }, (_, index) => {
+  const fan = Array.from({ length: FROND_VERTEX_COUNT }, (_, index) => {
     const angle = turns + FROND_SPREAD * (index / (FROND_VERTEX_COUNT - 1) - 0.5);
-    return getPolarPoint(x, y, index % 2 === 0 ? 3.6 : 7.5, angle);
+    return getPolarPoint(x, y, index % 2 === 0 ? 8.5 : 3.6, angle);
   });
-  return `${buildPolyline([getPolarPoint(0, 0, 6, turns), ...outline])}z`;
+  const stalkLeft = getPolarPoint(x, y, 0.6, turns - 1 / 4);
+  const stalkRight = getPolarPoint(x, y, 0.6, turns + 1 / 4);
+  return `${buildPolyline([[0, 0], stalkLeft, ...fan, stalkRight])}z`;
 }
 
-const CROWN = repeatPath(FROND_COUNT, (index) =>
-  buildFrond(index / FROND_COUNT, 11 + (index % 2) * 3.5),
-);
+/** Long and short fronds alternate around the crown. */
+const CROWN = repeatPath(FROND_COUNT, (index) => {
+  const turns = index / FROND_COUNT - 1 / 4;
+  return buildFrond(turns, 15 + (index % 3)) + buildFrond(turns + 0.5 / FROND_COUNT, 5);
+});
 const TRUNK = 'M-1.4 0h2.8q-.5 70 3 110h-8q2.5-40 2.2-110z';
-const PALM = CROWN + buildCircle(0, 0, 8) + TRUNK;
+const PALM = CROWN + TRUNK;
 const HUT = 'M214 336v-10h-4l10-12h18l10 12h-4v10z';
 
 /** A palmyra with its origin at the centre of the crown. The ground hides the end of its trunk. */
@@ -64,10 +63,10 @@ export function PalmyraMotif(): ReactElement {
       <Palm x={114} y={307} scale={0.3} color={ORANGE[800]} />
       <Palm x={262} y={299} scale={0.4} color={ORANGE[800]} />
       <Path d="M0 324q70-6 150 2t210-4v38H0z" fill={ORANGE[800]} />
-      <Palm x={26} y={252} scale={1.05} rotation={-2} color={SILHOUETTE} />
-      <Palm x={62} y={282} scale={0.72} rotation={4} color={SILHOUETTE} />
-      <Palm x={296} y={276} scale={0.8} rotation={-4} color={SILHOUETTE} isMirrored />
-      <Palm x={338} y={246} scale={1.1} rotation={3} color={SILHOUETTE} />
+      <Palm x={24} y={264} scale={0.95} rotation={-2} color={SILHOUETTE} />
+      <Palm x={63} y={285} scale={0.62} rotation={4} color={SILHOUETTE} />
+      <Palm x={296} y={281} scale={0.68} rotation={-4} color={SILHOUETTE} isMirrored />
+      <Palm x={338} y={262} scale={1} rotation={3} color={SILHOUETTE} />
       <Path d={`M0 332q90 6 180 3t180-4v29H0z${HUT}`} fill={SILHOUETTE} />
     </>
   );

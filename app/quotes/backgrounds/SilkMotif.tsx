@@ -25,10 +25,10 @@ const DIAMONDS = repeatPath(REPEAT_COUNT + 1, (index) =>
   buildStar(index * REPEAT_WIDTH, 16, 3.5, 1.5, 4),
 );
 
-const MANGO = 'c-9 0-10-10-4-15 3-2.5 5-4 3-7 9 3 14 22 1 22z';
-const MANGOES = repeatPath(6, (index) => {
-  const y = 96 + index * 38;
-  return [15, 345].map((x) => `M${x} ${y}${MANGO}${buildCircle(x, y - 7, 2.5)}`).join('');
+const MANGO = 'c-8 0-9-11-1-14c3-1 3-5-1-5c8-4 17 19 2 19z';
+const MANGO_COLUMN = repeatPath(6, (index) => {
+  const y = 90 + index * 40;
+  return `M0 ${y}${MANGO}${buildCircle(0.5, y - 6.5, 1.3)}${buildDotRing(0.5, y - 6.5, 3.6, 0.8, 8)}`;
 });
 
 /** The zari border along the top edge, with its row of towers pointing into the cloth. */
@@ -44,6 +44,14 @@ function TempleBorder(placement: PlacementProps): ReactElement {
   );
 }
 
+function MangoColumn(placement: PlacementProps): ReactElement {
+  return (
+    <Placement {...placement}>
+      <Path d={MANGO_COLUMN} fill={GOLD.dark} fillRule="evenodd" />
+    </Placement>
+  );
+}
+
 /** A Kanchipuram silk with temple borders and mango motifs woven in gold thread. */
 export function SilkMotif(): ReactElement {
   return (
@@ -55,7 +63,8 @@ export function SilkMotif(): ReactElement {
           <Stop offset={1} stopColor={GOLD.dark} />
         </LinearGradient>
       </Defs>
-      <Path d={MANGOES} fill="none" stroke={GOLD.dark} strokeWidth={0.8} strokeOpacity={0.7} />
+      <MangoColumn x={14} y={0} />
+      <MangoColumn x={346} y={0} isMirrored />
       <TempleBorder x={0} y={0} />
       <TempleBorder x={360} y={360} rotation={180} />
     </>

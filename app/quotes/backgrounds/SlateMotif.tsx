@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Defs, Ellipse, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import {
   buildCircle,
@@ -19,7 +19,6 @@ const OPENINGS = buildRoundedRect(14, 14, 332, 296, 10) + buildRoundedRect(14, 3
 const GRAIN =
   'M20 5q70 3 140 0t170 2M60 9.5q90-2 190 0M5 30q3 80 0 150t2 150M9.5 90q-2 70 0 150' +
   'M355 24q-3 90 0 160t-2 140M350.5 60q2 60 0 170M30 315q120-3 290 0M40 354q140 3 280 0';
-const SMUDGES = 'M50 120q110-60 250-30M60 220q130 30 250-30M70 170q100-30 220-20';
 const PAPER_PLANE = 'M104 34l32-9-17 24-5-10zM114 39l22-14M114 39l-1 8 4-3';
 const PLANE_TRAIL = 'M28 48c14 4 34 0 34-11s-16-8-11 3 32 8 52 1';
 const SUN = buildCircle(316, 40, 7) + buildSpokes(316, 40, 10.5, 15, 10);
@@ -49,15 +48,13 @@ export function SlateMotif(): ReactElement {
           <Stop offset={0} stopColor={WOOD.light} />
           <Stop offset={1} stopColor={WOOD.dark} />
         </LinearGradient>
+        <RadialGradient id="slate-dust">
+          <Stop offset={0} stopColor={WHITE} stopOpacity={0.07} />
+          <Stop offset={1} stopColor={WHITE} stopOpacity={0} />
+        </RadialGradient>
       </Defs>
-      <Path
-        d={SMUDGES}
-        fill="none"
-        stroke={WHITE}
-        strokeWidth={44}
-        strokeOpacity={0.018}
-        strokeLinecap="round"
-      />
+      <Ellipse cx={130} cy={130} rx={150} ry={70} fill="url(#slate-dust)" />
+      <Ellipse cx={250} cy={230} rx={120} ry={55} fill="url(#slate-dust)" />
       <Stroke d={`M14 ${WIRE_Y}h332`} color={SLATE[400]} width={1.5} />
       {BEAD_GROUPS.map(({ color, beads }) => (
         <Path key={color} d={beads} fill={color} />

@@ -18,7 +18,7 @@ export const CARD_BACKGROUNDS: readonly CardBackground[] = [
   {
     name: 'kolam',
     gradient: ['#033f30', '#056a4e'],
-    textTop: 76,
+    textTop: 78,
     textColor: '#ffffff',
     creditColor: '#fde68a',
     appName: { top: 330, color: '#d1fae5' },
