@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { CardBackground } from '@/app/quotes/backgrounds/cardBackgrounds';
 import { convertToDp } from '@/app/quotes/cardDimensions';
@@ -8,7 +8,7 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { CARD_SIZE, type CardTextLayout, CREDIT_HEIGHT, TEXT_AREA } from '@/domain/quoteCardLayout';
 import type { CardStyle } from '@/types/quotes';
 
-const APP_NAME_FONT_SIZE = 10;
+const APP_NAME = { fontSize: 10, width: 72 };
 const RULE = { width: 36, height: 2, marginTop: 7 };
 const RULE_ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
 
@@ -19,6 +19,16 @@ interface CardTextLayerProps {
   align: CardStyle['align'];
 }
 
+/** Returns the style that centres a view across the card. `top` and `width` are in card units. */
+function getCentredFrame(top: number, width: number): ViewStyle {
+  return {
+    position: 'absolute',
+    top: convertToDp(top),
+    left: convertToDp((CARD_SIZE - width) / 2),
+    width: convertToDp(width),
+  };
+}
+
 /** The quote, its credit and the app's name, placed where `background` leaves room for them. */
 export function CardTextLayer({
   background: { textTop, textColor, creditColor, appName },
@@ -27,9 +37,7 @@ export function CardTextLayer({
   align,
 }: CardTextLayerProps): ReactElement {
   const textAreaFrame = {
-    top: convertToDp(textTop),
-    left: convertToDp((CARD_SIZE - TEXT_AREA.width) / 2),
-    width: convertToDp(TEXT_AREA.width),
+    ...getCentredFrame(textTop, TEXT_AREA.width),
     height: convertToDp(TEXT_AREA.height),
   };
   const ruleStyle = {
@@ -65,11 +73,10 @@ export function CardTextLayer({
           </CardText>
         </View>
       </View>
-      <View style={[styles.appName, { top: convertToDp(appName.top) }]}>
+      <View testID="card-app-name" style={getCentredFrame(appName.top, APP_NAME.width)}>
         <CardText
-          testID="card-app-name"
           part="credit"
-          fontSize={convertToDp(APP_NAME_FONT_SIZE)}
+          fontSize={convertToDp(APP_NAME.fontSize)}
           color={appName.color}
           align="center"
         >
@@ -81,7 +88,6 @@ export function CardTextLayer({
 }
 
 const styles = StyleSheet.create({
-  textArea: { position: 'absolute', justifyContent: 'center' },
+  textArea: { justifyContent: 'center' },
   credit: { justifyContent: 'space-between' },
-  appName: { position: 'absolute', left: 0, right: 0 },
 });

@@ -24,7 +24,7 @@ export const QuoteListItem = memo(function QuoteListItem({
   const navigation = useNavigation();
   const { colors } = useTheme();
   return (
-    <Card testID="quote-list-item" style={styles.card}>
+    <Card role="article" style={styles.card}>
       <View style={styles.body}>
         <AppText variant="heading" weight="semibold">
           {textTa}
