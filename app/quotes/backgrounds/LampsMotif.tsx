@@ -20,7 +20,7 @@ const LAMPS = [
 const BEAD_SPACING = 5;
 const STRAND_SPACING = 21;
 /** From left to right. The strands are longest at the edges, where they frame the text. */
-const STRAND_BEAD_COUNTS = [19, 8, 5, 6, 3, 4, 2, 3, 5, 3, 2, 4, 3, 6, 5, 8, 19];
+const STRAND_BEAD_COUNTS = [14, 6, 3, 5, 2, 4, 2, 3, 5, 3, 2, 4, 2, 5, 3, 6, 14];
 const STRANDS = STRAND_BEAD_COUNTS.map((beadCount, strandIndex) => {
   const x = 12 + strandIndex * STRAND_SPACING;
   const beads = repeatPath(beadCount, (index) => buildCircle(x, 2 + index * BEAD_SPACING, 0.9));

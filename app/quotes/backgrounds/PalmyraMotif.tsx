@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { buildPolyline, getPolarPoint, repeatPath } from '@/components/illustrations/geometry';
+import {
+  buildCircle,
+  buildPolyline,
+  getPolarPoint,
+  repeatPath,
+} from '@/components/illustrations/geometry';
 import { AMBER, ORANGE } from '@/components/illustrations/palette';
 import { Birds } from '@/components/illustrations/parts/Birds';
 import { Placement, type PlacementProps } from '@/components/illustrations/parts/Placement';
@@ -27,10 +32,10 @@ function buildFrond(turns: number, stalkLength: number): string {
 /** Long and short fronds alternate around the crown. */
 const CROWN = repeatPath(FROND_COUNT, (index) => {
   const turns = index / FROND_COUNT - 1 / 4;
-  return buildFrond(turns, 15 + (index % 3)) + buildFrond(turns + 0.5 / FROND_COUNT, 5);
+  return buildFrond(turns, 12 + ((index * 3) % 5)) + buildFrond(turns + 0.5 / FROND_COUNT, 7);
 });
 const TRUNK = 'M-1.4 0h2.8q-.5 70 3 110h-8q2.5-40 2.2-110z';
-const PALM = CROWN + TRUNK;
+const PALM = CROWN + buildCircle(0, 0, 8) + TRUNK;
 const HUT = 'M214 336v-10h-4l10-12h18l10 12h-4v10z';
 
 /** A palmyra with its origin at the centre of the crown. The ground hides the end of its trunk. */

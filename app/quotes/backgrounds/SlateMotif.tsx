@@ -21,7 +21,7 @@ const GRAIN =
   'M355 24q-3 90 0 160t-2 140M350.5 60q2 60 0 170M30 315q120-3 290 0M40 354q140 3 280 0';
 const PAPER_PLANE = 'M104 34l32-9-17 24-5-10zM114 39l22-14M114 39l-1 8 4-3';
 const PLANE_TRAIL = 'M28 48c14 4 34 0 34-11s-16-8-11 3 32 8 52 1';
-const SUN = buildCircle(316, 40, 7) + buildSpokes(316, 40, 10.5, 15, 10);
+const SUN = buildCircle(318, 36, 7) + buildSpokes(318, 36, 10.5, 15, 10);
 const STARS = buildStar(278, 32, 5, 2.2, 5) + buildStar(256, 43, 3.5, 1.5, 5);
 const BOOK =
   'M48 283q-9-6-20-3v17q11-3 20 3 9-6 20-3v-17q-11-3-20 3v17M33 286q5-1 10 1M33 291q5-1 10 1M53 287q5-2 10-1M53 292q5-2 10-1';

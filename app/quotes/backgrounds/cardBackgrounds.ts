@@ -42,7 +42,7 @@ export const CARD_BACKGROUNDS: readonly CardBackground[] = [
   {
     name: 'lamps',
     gradient: ['#0b1236', '#222f7d'],
-    textTop: 48,
+    textTop: 46,
     textColor: '#ffffff',
     creditColor: '#fcd34d',
     appName: { top: 338, color: '#fde68a' },
