@@ -1,3 +1,8 @@
+import { BackupScreen } from '@/app/backup/BackupScreen';
+import { RestoreScreen } from '@/app/backup/RestoreScreen';
 import type { RouteDefinition } from '@/types/navigation';
 
-export const BACKUP_ROUTES: RouteDefinition[] = [];
+export const BACKUP_ROUTES: RouteDefinition[] = [
+  { name: 'Backup', component: BackupScreen },
+  { name: 'Restore', component: RestoreScreen },
+];
