@@ -63,8 +63,8 @@ export function SilkMotif(): ReactElement {
           <Stop offset={1} stopColor={GOLD.dark} />
         </LinearGradient>
       </Defs>
-      <MangoColumn x={14} y={0} />
-      <MangoColumn x={346} y={0} isMirrored />
+      <MangoColumn x={11} y={0} />
+      <MangoColumn x={349} y={0} isMirrored />
       <TempleBorder x={0} y={0} />
       <TempleBorder x={360} y={360} rotation={180} />
     </>
