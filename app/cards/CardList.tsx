@@ -6,7 +6,7 @@ import { DuePanel } from '@/app/cards/DuePanel';
 import { useDoubleTapGuard } from '@/app/cards/useDoubleTapGuard';
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
-import { IconTile } from '@/components/IconTile';
+import { IconIllustration } from '@/components/IconIllustration';
 import { LoadingIndicator } from '@/components/LoadingIndicator';
 import { SearchField } from '@/components/SearchField';
 import { SCREEN_CONTENT, SPACING } from '@/constants/layout';
@@ -35,7 +35,8 @@ export function CardList({ summary }: { summary: CardSummary }): ReactElement {
   const isSearching = searchText !== '';
   const header = (
     <View style={styles.header}>
-      <DuePanel summary={summary} today={today} />
+      {/* Search results need the panel's space to show above the keyboard. */}
+      {!isSearching && <DuePanel summary={summary} today={today} />}
       <View style={styles.titleRow}>
         <AppText role="heading" variant="heading" style={styles.title}>
           {CARD_STRINGS.allCards}
@@ -51,7 +52,7 @@ export function CardList({ summary }: { summary: CardSummary }): ReactElement {
   );
   const noResults = (
     <EmptyState
-      illustration={<IconTile name="search" size={64} />}
+      illustration={<IconIllustration icon="search" />}
       title={CARD_STRINGS.noResultsTitle}
       message={CARD_STRINGS.noResultsMessage}
     />

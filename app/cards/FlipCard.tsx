@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Divider } from '@/components/Divider';
+import { IconTile } from '@/components/IconTile';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Touchable } from '@/components/Touchable';
 import { RADII, SPACING } from '@/constants/layout';
@@ -47,7 +48,7 @@ export function FlipCard({
   onFlip,
   onOpenArticle,
 }: FlipCardProps): ReactElement {
-  const { colors, isMotionReduced } = useTheme();
+  const { colors, isLargeText, isMotionReduced } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
   const article = findArticle(card.articleId);
   const spokenFront = formatSpokenFront(card.front);
@@ -61,6 +62,12 @@ export function FlipCard({
   useEffect(() => {
     if (!isRevealed) scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [isRevealed]);
+
+  // With large text, the answer can start below the visible area. Android runs a scroll command
+  // before it mounts the same frame's layout, so the scroll waits for the next frame.
+  function scrollToAnswer(y: number): void {
+    requestAnimationFrame(() => scrollRef.current?.scrollTo({ y, animated: false }));
+  }
 
   return (
     <ScreenScrollView ref={scrollRef} contentContainerStyle={styles.content}>
@@ -78,15 +85,17 @@ export function FlipCard({
             onPress={onFlip}
             style={styles.sides}
           >
+            {!isRevealed && !isLargeText && (
+              <View style={styles.questionIcon}>
+                <IconTile name="help" size={56} />
+              </View>
+            )}
             <AppText variant="heading" align="center">
               {card.front}
             </AppText>
             {isRevealed && (
               <View
-                // With large text, the answer can start below the visible area.
-                onLayout={({ nativeEvent: { layout } }) =>
-                  scrollRef.current?.scrollTo({ y: layout.y, animated: false })
-                }
+                onLayout={(event) => scrollToAnswer(event.nativeEvent.layout.y)}
                 style={styles.answer}
               >
                 <Divider />
@@ -140,6 +149,7 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   card: { flexGrow: 1, padding: 0, borderRadius: RADII.feature },
   sides: { flexGrow: 1, justifyContent: 'center', gap: SPACING.screen, padding: SPACING.screen },
+  questionIcon: { alignItems: 'center' },
   answer: { gap: SPACING.screen },
   source: { alignItems: 'center', padding: SPACING.lg, paddingTop: 0 },
 });

@@ -11,16 +11,20 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { TIMELINE_STRINGS } from '@/constants/strings/timeline';
 import { findArticle } from '@/content/articles';
 import { SUBJECT } from '@/content/subject';
+import { useTheme } from '@/context/ThemeContext';
 import { getAgeRange, getEarliestDate } from '@/domain/timeline';
 import type { Milestone } from '@/types/content';
 import { formatDate } from '@/utils/date';
 
 export function MilestoneDetails({ milestone }: { milestone: Milestone }): ReactElement {
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const article = findArticle(milestone.articleId);
   return (
     <View style={styles.details}>
-      <AppText color="textSecondary">{formatDateAndAge(milestone)}</AppText>
+      <AppText color="textSecondary">
+        {formatDateAndAge(milestone, isLargeText ? '\n' : ' · ')}
+      </AppText>
       {article && <Cover scene={article.cover} style={styles.cover} />}
       <AppText>{milestone.detailTa}</AppText>
       {article && (
@@ -39,10 +43,10 @@ export function MilestoneDetails({ milestone }: { milestone: Milestone }): React
   );
 }
 
-function formatDateAndAge(milestone: Milestone): string {
+function formatDateAndAge(milestone: Milestone, separator: string): string {
   const date = formatDate(getEarliestDate(milestone), getDatePattern(milestone));
   const age = getAgeRange(milestone, SUBJECT);
-  return age ? `${date} · ${TIMELINE_STRINGS.formatAge(age.minimum, age.maximum)}` : date;
+  return age ? date + separator + TIMELINE_STRINGS.formatAge(age.minimum, age.maximum) : date;
 }
 
 function getDatePattern({ month, day }: Milestone): string {

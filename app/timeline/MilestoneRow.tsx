@@ -53,6 +53,7 @@ export const MilestoneRow = memo(function MilestoneRow({
           </View>
         </View>
       )}
+      {isLargeText && !isFirst && <View style={[styles.connector, lineColor]} />}
       <Card style={styles.card}>
         <Touchable
           aria-label={`${milestone.year}, ${milestone.captionTa}`}
@@ -90,6 +91,13 @@ const styles = StyleSheet.create({
   upperLine: { width: 2, height: ROW_PADDING + (HEADER_HEIGHT - DOT_SIZE) / 2 - SPACING.xs },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADII.pill },
   lowerLine: { width: 2, flex: 1 },
+  connector: {
+    position: 'absolute',
+    top: -ROW_PADDING,
+    left: SPACING.xxl,
+    width: 2,
+    height: 2 * ROW_PADDING,
+  },
   card: { flex: 1, padding: 0, marginVertical: ROW_PADDING },
   header: {
     justifyContent: 'center',
