@@ -1,6 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
 const LONG_PRESS_MS = 700;
+/** Lifting a moving finger is a fling, and Chromium drops the tap that follows one. */
+const REST_MS = 200;
 const DRAG_STEP_COUNT = 8;
 
 export function getWord(page: Page, paragraphIndex: number, wordIndex: number) {
@@ -13,24 +15,29 @@ async function getCentre(locator: Locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** A page timer fires after the gesture's own timer, however slow the machine is. */
+function waitInPage(page: Page, delayMs: number) {
+  return page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), delayMs);
+}
+
 /** Sends real touch events: down on `source`, a pause of `holdMs`, a move to `target`, and up. */
 export async function dragByTouch(source: Locator, target: Locator, holdMs = 0) {
   const page = source.page();
   const session = await page.context().newCDPSession(page);
   const [start, end] = [await getCentre(source), await getCentre(target)];
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const path = Array.from({ length: DRAG_STEP_COUNT }, (_, index) => {
+    const fraction = (index + 1) / DRAG_STEP_COUNT;
+    return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+  });
 
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
-  // A page timer fires after the gesture's own timer, however slow the machine is.
-  await page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), holdMs);
-  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
-    const fraction = step / DRAG_STEP_COUNT;
-    const point = {
-      x: start.x + (end.x - start.x) * fraction,
-      y: start.y + (end.y - start.y) * fraction,
-    };
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  // Without a hold the events are sent together, because a slow reply would make a long press.
+  const touchStart = sendTouch('touchStart', [start]);
+  if (holdMs > 0) await touchStart.then(() => waitInPage(page, holdMs));
+  await Promise.all([touchStart, ...path.map((point) => sendTouch('touchMove', [point]))]);
+  await waitInPage(page, REST_MS);
+  await sendTouch('touchEnd', []);
 }
 
 export function longPressAndDrag(source: Locator, target = source) {

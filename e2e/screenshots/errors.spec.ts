@@ -1,0 +1,15 @@
+import { expect, test } from '../fixtures';
+
+const SCENARIOS = {
+  'error-open-failed': { failSql: 'PRAGMA' },
+  'error-newer-database': { data: 'newer' },
+  'error-render-failed': { failSql: 'ORDER BY updatedAt' },
+} as const;
+
+for (const [name, scenario] of Object.entries(SCENARIOS)) {
+  test(name, async ({ app, page }) => {
+    await app.open(scenario);
+    await expect(page.getByRole('button', { name: 'மீண்டும் முயல்க' })).toBeVisible();
+    await app.capture(name);
+  });
+}
