@@ -53,8 +53,8 @@ function removeSuffix(form: string, suffix: string): string[] {
     const restoredStems = applyChanges(stem, changesBeforeConsonant);
     return restoredStems.length > 0 ? restoredStems : [stem];
   }
-  // A noun in ம் takes அத்து before ஐ, so பெருமை is not பெரும் with a suffix.
-  const isImpossible = SHORT_SYLLABLE.test(stem) || (suffix === 'Y' && stem.endsWith('m'));
+  // ஐ follows ம் only after a long vowel, as in முகாமை, so பெருமை is not பெரும் with a suffix.
+  const isImpossible = SHORT_SYLLABLE.test(stem) || (suffix === 'Y' && /[aiu]m$/.test(stem));
   return isImpossible ? [] : [stem, ...applyChanges(stem, changesBeforeVowel)];
 }
 

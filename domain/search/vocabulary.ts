@@ -60,7 +60,9 @@ export function createVocabulary(articles: readonly SearchableArticle[]): Vocabu
   return {
     wordsByPhonemes: groupBy(words, ({ phonemes }) => phonemes.slice(0, GROUP_KEY_LENGTH)),
     wordsBySound: groupBySound(words),
-    compoundCandidates: words.filter(({ phonemes }) => /(kk|cc|tt|pp).{3}/.test(phonemes)),
+    compoundCandidates: words.filter(({ phonemes }) =>
+      /(kk|cc|tt|pp|^[ai](vv|mm|nn)).{3}/.test(phonemes),
+    ),
   };
 }
 

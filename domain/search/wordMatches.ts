@@ -11,8 +11,8 @@ import {
   type Vocabulary,
 } from '@/domain/search/vocabulary';
 
-/** A shorter term, such as கா or "ka", is always completed. */
-const MIN_WORD_KEY_LENGTH = 3;
+/** In phonemes. A shorter term, such as கா or "ka", is always completed. */
+const MIN_WORD_LENGTH = 3;
 /** Ranks a completion below a whole word that is spelled equally well. */
 const COMPLETION_DISTANCE = 2;
 
@@ -66,8 +66,11 @@ function matchPrefix(vocabulary: Vocabulary, term: Term): WordMatch[] {
 }
 
 /** True when `term` is a word of the text, or is the lemma of one and does not look cut off. */
-function isFinishedWord({ kind, soundKey }: Term, matches: readonly WordMatch[]): boolean {
-  if (kind !== 'number' && soundKey.length < MIN_WORD_KEY_LENGTH) {
+function isFinishedWord(
+  { kind, phonemes, soundKey }: Term,
+  matches: readonly WordMatch[],
+): boolean {
+  if (kind !== 'number' && phonemes.length < MIN_WORD_LENGTH) {
     return false;
   }
   return matches.some(
