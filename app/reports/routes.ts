@@ -1,3 +1,4 @@
+import { ReportsScreen } from '@/app/reports/ReportsScreen';
 import type { RouteDefinition } from '@/types/navigation';
 
-export const REPORT_ROUTES: RouteDefinition[] = [];
+export const REPORT_ROUTES: RouteDefinition[] = [{ name: 'Reports', component: ReportsScreen }];

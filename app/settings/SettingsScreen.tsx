@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AnalyticsConsent } from '@/app/settings/AnalyticsConsent';
 import { SettingsGroup } from '@/app/settings/SettingsGroup';
+import { CurrentVoiceRow } from '@/app/settings/voice/CurrentVoiceRow';
 import { AppearanceControls } from '@/components/AppearanceControls';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SwitchRow } from '@/components/SwitchRow';
 import { SPACING } from '@/constants/layout';
+import { ABOUT_STRINGS } from '@/constants/strings/about';
 import { APPEARANCE_STRINGS } from '@/constants/strings/appearance';
 import { FEATURE_NAMES } from '@/constants/strings/common';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
@@ -33,6 +35,9 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
             onChange={(reducedMotion) => updateSettings({ reducedMotion })}
           />
         </SettingsGroup>
+        <SettingsGroup title={SETTINGS_STRINGS.listeningGroup}>
+          <CurrentVoiceRow onPress={() => navigation.navigate('VoiceSettings')} />
+        </SettingsGroup>
         <SettingsGroup title={SETTINGS_STRINGS.dataGroup}>
           <ListRow
             icon="save-outline"
@@ -55,6 +60,14 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
           <AnalyticsConsent
             isOptedIn={settings.analyticsOptIn}
             onChange={(analyticsOptIn) => updateSettings({ analyticsOptIn })}
+          />
+        </SettingsGroup>
+        <SettingsGroup title={SETTINGS_STRINGS.appGroup}>
+          <ListRow
+            icon="information-circle-outline"
+            label={ABOUT_STRINGS.title}
+            description={ABOUT_STRINGS.description}
+            onPress={() => navigation.navigate('About')}
           />
         </SettingsGroup>
       </ScreenScrollView>

@@ -1,10 +1,12 @@
 export const SETTINGS_STRINGS = {
+  listeningGroup: 'கேட்டல்',
   dataGroup: 'உங்கள் தரவு',
   backup: 'காப்புப் பிரதி எடு',
   backupDescription: 'குறிப்புகள், அட்டைகள், பதக்கங்கள்',
   restore: 'மீட்டெடு',
   restoreDescription: 'முன்பு சேமித்த கோப்பிலிருந்து',
   privacyGroup: 'தனியுரிமை',
+  appGroup: 'செயலி',
 };
 
 export const ANALYTICS_STRINGS = {
@@ -19,4 +21,28 @@ export const ANALYTICS_STRINGS = {
     report_created: 'அறிக்கை எத்தனை நாள்களுக்கானது',
   },
   neverSent: 'உங்கள் பெயரோ, கைப்பேசியின் அடையாள எண்ணோ, நீங்கள் எழுதிய அல்லது தேர்ந்தெடுத்த வரிகளோ அனுப்பப்படாது.',
+};
+
+const REGION_NAMES: Partial<Record<string, string>> = {
+  IN: 'இந்தியா',
+  LK: 'இலங்கை',
+  MY: 'மலேசியா',
+  SG: 'சிங்கப்பூர்',
+};
+
+export const VOICE_STRINGS = {
+  title: 'தமிழ்க் குரல்',
+  voiceGroup: 'குரல்',
+  rateGroup: 'வாசிக்கும் வேகம்',
+  regionNames: REGION_NAMES,
+  searching: 'குரல்களைத் தேடுகிறது',
+  notInstalled: 'நிறுவப்படவில்லை',
+  requiresNetwork: 'இணையம் தேவை',
+  sampleText: 'வணக்கம்! கட்டுரைகளை இந்தக் குரலில், இந்த வேகத்தில் கேட்கலாம்.',
+  playSample: 'கேட்டுப் பார்',
+  stopSample: 'நிறுத்து',
+  sampleFailed:
+    'இந்தக் குரல் ஒலிக்கவில்லை. வேறு குரலைத் தேர்ந்தெடுங்கள், அல்லது இதைக் கைப்பேசியில் பதிவிறக்குங்கள்.',
+  showInstallSteps: 'குரலைப் பதிவிறக்கும் வழி',
+  formatVoiceNumber: (voiceNumber: number): string => `குரல் ${voiceNumber}`,
 };

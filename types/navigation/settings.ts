@@ -2,4 +2,6 @@ export type SettingsRouteParams = {
   Settings: undefined;
   VoiceSettings: undefined;
   About: undefined;
+  Sources: undefined;
+  Licence: { licenceId: 'font' | 'icons' };
 };
