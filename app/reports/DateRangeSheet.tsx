@@ -9,7 +9,7 @@ import { RADII, SPACING } from '@/constants/layout';
 import { DATE_RANGE_STRINGS } from '@/constants/strings/reports';
 import { MAX_BAR_TEXT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeContext';
-import { countRangeDays, createDateRange } from '@/domain/dateRange';
+import { createDateRange } from '@/domain/dateRange';
 import { playHaptic } from '@/services/haptics';
 import type { DateKey } from '@/types/date';
 import type { DateRange } from '@/types/report';
@@ -52,10 +52,7 @@ export function DateRangeSheet({
         {isExtending ? DATE_RANGE_STRINGS.secondTapHint : DATE_RANGE_STRINGS.firstTapHint}
       </AppText>
       <RangeCalendar range={range} onSelectDate={selectDate} />
-      <Button
-        label={DATE_RANGE_STRINGS.formatConfirm(countRangeDays(range))}
-        onPress={() => onConfirm(range)}
-      />
+      <Button label={DATE_RANGE_STRINGS.confirm} onPress={() => onConfirm(range)} />
     </Sheet>
   );
 }

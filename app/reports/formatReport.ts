@@ -32,8 +32,8 @@ export function formatAsMinutes(seconds: number): string {
   return seconds > 0 && seconds < 60 ? '<1' : `${Math.round(seconds / 60)}`;
 }
 
+/** Each date is joined with no-break spaces, so a narrow line wraps only at the dash. */
 export function formatDateRange({ firstDate, lastDate }: DateRange): string {
-  return firstDate === lastDate
-    ? formatDate(firstDate)
-    : `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
+  const dates = firstDate === lastDate ? [firstDate] : [firstDate, lastDate];
+  return dates.map((date) => formatDate(date).replaceAll(' ', '\u00a0')).join(' – ');
 }

@@ -17,7 +17,7 @@ export const REPORT_STRINGS = {
 };
 
 export const DATE_RANGE_STRINGS = {
-  title: 'தேதிகளைத் தேர்ந்தெடு',
+  title: 'அறிக்கைக் காலம்',
   firstDate: 'தொடக்கம்',
   lastDate: 'முடிவு',
   firstTapHint: 'இரண்டு தேதிகளைத் தொடுங்கள்.',
@@ -26,7 +26,7 @@ export const DATE_RANGE_STRINGS = {
   nextMonth: 'அடுத்த மாதம்',
   today: 'இன்று',
   selected: 'தேர்ந்தெடுக்கப்பட்டது',
-  formatConfirm: (dayCount: number): string => `${dayCount} நாள் அறிக்கையைக் காட்டு`,
+  confirm: 'அறிக்கையைக் காட்டு',
 };
 
 export const REPORT_PDF_STRINGS = {

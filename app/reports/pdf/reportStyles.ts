@@ -62,7 +62,7 @@ const REPORT_CSS = `
   h2 + p { margin-bottom: 5pt; }
 
   table { width: 100%; border-collapse: collapse; }
-  th, td { padding: 2.5pt 7pt; text-align: left; border-bottom: 1px solid ${colors.border}; }
+  th, td { padding: 2pt 7pt; text-align: left; border-bottom: 1px solid ${colors.border}; }
   thead th {
     font-size: 9.5pt; white-space: nowrap;
     background: ${colors.primaryContainer}; color: ${colors.onPrimaryContainer};

@@ -67,7 +67,7 @@ export function renderDailySection({ activeDays, range }: Report): HtmlValue {
     </tr>`;
     return [monthRow, renderDayRow(day)];
   });
-  return html`<section class="numeric">
+  return html`<section class="numeric unbroken">
     <h2>${STRINGS.dailyActivity}</h2>
     <p class="secondary">
       <strong>${STRINGS.formatActiveDays(activeDays.length, countRangeDays(range))}.</strong>
@@ -98,7 +98,7 @@ function formatBestScore({ bestScore, bestQuestionCount }: QuizTotals): string {
   return `${bestScore} / ${bestQuestionCount}`;
 }
 
-/** The print engine repeats `thead` on each page that the table reaches. */
+/** Chromium repeats `thead` on each page that the table reaches. */
 function renderTable(columns: string[], rows: SafeHtml[]): SafeHtml {
   return html`<table>
     <thead>

@@ -10,7 +10,7 @@ import LICENCE_TEXTS from '@/constants/licenceTexts.json';
 import { ABOUT_STRINGS } from '@/constants/strings/about';
 import type { RouteProps } from '@/types/navigation';
 
-/** Shows a licence in its original English, which its terms require. */
+/** Shows a licence in its original English, because a translation is not the licence. */
 export function LicenceScreen({ route }: RouteProps<'Licence'>): ReactElement {
   const { licenceId } = route.params;
   const { title, credit } = ABOUT_STRINGS.licences[licenceId];
