@@ -21,14 +21,12 @@ export function RestoreScreen(): ReactElement {
       />
     );
   }
+  const rejection = selection?.ok ? null : selection;
   return (
     <Screen title={RESTORE_STRINGS.title}>
-      <ScreenScrollView tabIndex={0}>
-        <FilePrompt
-          rejection={selection?.ok ? null : selection}
-          isReading={isReading}
-          onPick={pickBackup}
-        />
+      {/* The key makes each error start at its title. */}
+      <ScreenScrollView key={rejection?.errorCode} tabIndex={0}>
+        <FilePrompt rejection={rejection} isReading={isReading} onPick={pickBackup} />
       </ScreenScrollView>
     </Screen>
   );

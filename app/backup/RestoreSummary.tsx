@@ -25,16 +25,22 @@ export function RestoreSummary({ backup, storedCounts }: RestoreSummaryProps): R
   const navigation = useNavigation();
   const { colors, isLargeText } = useTheme();
   useAnnouncement(RESTORE_STRINGS.warningTitle);
+
+  const datePanel = (
+    <BackupPanel icon="calendar-outline">
+      <AppText variant="caption" color="onHeaderSecondary">
+        {RESTORE_STRINGS.exportedAt}
+      </AppText>
+      <AppText variant="heading" color="onHeader">
+        {formatDate(backup.exportedAt, 'MMMM d, yyyy, HH:mm')}
+      </AppText>
+    </BackupPanel>
+  );
+
+  // With large text the warning comes first, so that it is on screen with the confirm button.
   return (
     <>
-      <BackupPanel icon="calendar-outline">
-        <AppText variant="caption" color="onHeaderSecondary">
-          {RESTORE_STRINGS.exportedAt}
-        </AppText>
-        <AppText variant="heading" color="onHeader">
-          {formatDate(backup.exportedAt, 'MMMM d, yyyy · HH:mm')}
-        </AppText>
-      </BackupPanel>
+      {!isLargeText && datePanel}
       <Card style={[styles.warning, { backgroundColor: colors.errorContainer }]}>
         <View style={styles.warningHeader}>
           {!isLargeText && <Icon name="warning-outline" size={22} color="onErrorContainer" />}
@@ -53,6 +59,7 @@ export function RestoreSummary({ backup, storedCounts }: RestoreSummaryProps): R
           style={styles.backUpButton}
         />
       </Card>
+      {isLargeText && datePanel}
       <CountComparison storedCounts={storedCounts} backupCounts={countBackupRows(backup)} />
     </>
   );

@@ -92,7 +92,7 @@ describe('the summary', () => {
   test('shows the date, both counts and that stored data will be replaced', async () => {
     await openSummary({ storedNoteCount: 20 });
 
-    expect(screen.getByText('ஜூலை 10, 2027 · 18:45')).toBeOnTheScreen();
+    expect(screen.getByText('ஜூலை 10, 2027, 18:45')).toBeOnTheScreen();
     expect(screen.getByLabelText('குறிப்புகள்: இப்போது 20, கோப்பில் 1')).toBeOnTheScreen();
     expect(screen.getByText('இப்போதுள்ள தரவு மாற்றப்படும்')).toBeOnTheScreen();
   });
