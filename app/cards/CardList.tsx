@@ -1,9 +1,8 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CardRow } from '@/app/cards/CardRow';
 import { DuePanel } from '@/app/cards/DuePanel';
-import { useDoubleTapGuard } from '@/app/cards/useDoubleTapGuard';
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { IconIllustration } from '@/components/IconIllustration';
@@ -11,9 +10,10 @@ import { LoadingIndicator } from '@/components/LoadingIndicator';
 import { SearchField } from '@/components/SearchField';
 import { SCREEN_CONTENT, SPACING } from '@/constants/layout';
 import { CARD_STRINGS } from '@/constants/strings/cards';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useDeleteCard, useStudyCards } from '@/hooks/useStudyCards';
 import { useToday } from '@/hooks/useToday';
-import type { CardSummary, StudyCard } from '@/types/studyCards';
+import type { CardSummary } from '@/types/studyCards';
 
 /** Every grade refreshes the list, so it loads only as far as the user has scrolled. */
 const PAGE_SIZE = 50;
@@ -24,12 +24,7 @@ export function CardList({ summary }: { summary: CardSummary }): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [limit, setLimit] = useState(PAGE_SIZE);
   const cards = useStudyCards(searchText, limit);
-  const { mutate: deleteCard } = useDeleteCard();
-  const runGuarded = useDoubleTapGuard();
-  const handleDelete = useCallback(
-    (card: StudyCard) => runGuarded(() => deleteCard(card)),
-    [runGuarded, deleteCard],
-  );
+  const deleteCard = useDoubleTapGuard(useDeleteCard().mutate);
   if (!cards) return <LoadingIndicator />;
 
   const isSearching = searchText !== '';
@@ -61,7 +56,7 @@ export function CardList({ summary }: { summary: CardSummary }): ReactElement {
   return (
     <FlatList
       data={cards}
-      renderItem={({ item }) => <CardRow card={item} today={today} onDelete={handleDelete} />}
+      renderItem={({ item }) => <CardRow card={item} today={today} onDelete={deleteCard} />}
       ListHeaderComponent={header}
       ListEmptyComponent={isSearching ? noResults : null}
       onEndReached={cards.length === limit ? () => setLimit(limit + PAGE_SIZE) : undefined}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FlipCard } from '@/app/cards/FlipCard';
 import { GRADE_BUTTON_HEIGHT, GradeButtons } from '@/app/cards/GradeButtons';
 import { ReviewSummary } from '@/app/cards/ReviewSummary';
-import { useDoubleTapGuard } from '@/app/cards/useDoubleTapGuard';
+import { useActionLock } from '@/app/cards/useActionLock';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { LoadingIndicator } from '@/components/LoadingIndicator';
@@ -31,19 +31,19 @@ export function CardReviewScreen(): ReactElement {
 function ReviewSession({ queue }: { queue: readonly StudyCard[] }): ReactElement {
   const navigation = useNavigation();
   const review = useCardReview(queue);
-  const runGuarded = useDoubleTapGuard();
+  const runAction = useActionLock();
   const { currentCard, gradedCards, isRevealed } = review;
   const cardNumber = Math.min(gradedCards.length + 1, queue.length);
 
   function renderFooter(): ReactElement {
     if (!currentCard) {
-      return <Button label={COMMON_STRINGS.done} onPress={() => runGuarded(navigation.goBack)} />;
+      return <Button label={COMMON_STRINGS.done} onPress={() => runAction(navigation.goBack)} />;
     }
     if (!isRevealed) {
       return (
         <Button
           label={CARD_STRINGS.showAnswer}
-          onPress={() => runGuarded(review.flipCard)}
+          onPress={() => runAction(review.flipCard)}
           style={styles.revealButton}
         />
       );
@@ -52,7 +52,7 @@ function ReviewSession({ queue }: { queue: readonly StudyCard[] }): ReactElement
       <GradeButtons
         box={currentCard.box}
         pendingGrade={review.pendingGrade}
-        onGrade={(grade) => runGuarded(() => review.submitGrade(grade))}
+        onGrade={(grade) => runAction(() => review.submitGrade(grade))}
       />
     );
   }
@@ -69,7 +69,7 @@ function ReviewSession({ queue }: { queue: readonly StudyCard[] }): ReactElement
         icon="arrow-undo-outline"
         label={CARD_STRINGS.undoGrade}
         disabled={gradedCards.length === 0}
-        onPress={() => runGuarded(review.undoLastGrade)}
+        onPress={() => runAction(review.undoLastGrade)}
       />
     </>
   );
@@ -81,9 +81,9 @@ function ReviewSession({ queue }: { queue: readonly StudyCard[] }): ReactElement
           card={currentCard}
           isRevealed={isRevealed}
           remainingCount={queue.length - cardNumber}
-          onFlip={() => runGuarded(review.flipCard)}
+          onFlip={() => runAction(review.flipCard)}
           onOpenArticle={(articleId) =>
-            runGuarded(() => navigation.navigate('Reader', { articleId }))
+            runAction(() => navigation.navigate('Reader', { articleId }))
           }
         />
       ) : (
