@@ -1,13 +1,12 @@
 import { isHighlightAnchored } from '@/domain/annotations/anchors';
 import { removeDuplicateItems } from '@/domain/collectionItems';
 import type { AnnotationRows, Highlight } from '@/types/annotations';
+import { doRangesOverlap } from '@/utils/textRange';
 
 export type HighlightRange = Pick<Highlight, 'paragraph' | 'start' | 'end'>;
 
 export function hasOverlap(first: HighlightRange, second: HighlightRange): boolean {
-  return (
-    first.paragraph === second.paragraph && first.start < second.end && second.start < first.end
-  );
+  return first.paragraph === second.paragraph && doRangesOverlap(first, second);
 }
 
 /**
