@@ -9,7 +9,7 @@ test('a new bookmark stores the first eight words of its paragraph', async () =>
 
   expect(await db.runCommand(toggleBookmark, PARAGRAPH)).toEqual({ isBookmarked: true });
   expect(await db.selectRows('bookmarks')).toMatchObject([
-    { excerpt: 'பள்ளியில் உணவு வழங்கும் வழக்கம் அவரது ஆட்சிக்கு முன்பே சில' },
+    { excerpt: 'பள்ளியில் உணவு வழங்கும் வழக்கம் அவருடைய ஆட்சிக்கு முன்பே சில' },
   ]);
 });
 

@@ -66,7 +66,7 @@ test('overlapping highlights are listed trimmed, in their colours', async () => 
   await openMenuEntry('குறிப்புகள்');
 
   expect(screen.getByText('பள்ளியில் உணவு வழங்கும்')).toHaveStyle({ backgroundColor: '#fef08a' });
-  expect(screen.getByText('வழக்கம் அவரது ஆட்சிக்கு முன்பே சில இடங்களில்')).toHaveStyle({
+  expect(screen.getByText('வழக்கம் அவருடைய ஆட்சிக்கு முன்பே சில இடங்களில்')).toHaveStyle({
     backgroundColor: '#fbcfe8',
   });
 });
@@ -161,7 +161,7 @@ describe('sharing', () => {
     await press('பகிர்');
 
     expect(Share.share).toHaveBeenCalledWith({
-      message: 'மதிய உணவுத் திட்டம்\n• பள்ளியில் உணவு வழங்கும்\n  குறிப்பு: test\n• அவரது ஆட்சிக்கு',
+      message: 'மதிய உணவுத் திட்டம்\n• பள்ளியில் உணவு வழங்கும்\n  குறிப்பு: test\n• அவருடைய ஆட்சிக்கு',
     });
   });
 
