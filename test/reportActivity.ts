@@ -2,12 +2,11 @@ import { ARTICLE_IDS } from '@/content/articles';
 import { BADGES } from '@/content/badges';
 import { listRangeDates } from '@/domain/dateRange';
 import type { TestDatabase } from '@/test/database';
+import { buildAttemptRow } from '@/test/factories/quiz';
 import { buildCardReview } from '@/test/factories/studyCards';
 import type { DateKey } from '@/types/date';
 import type { QuizMode } from '@/types/quiz';
 import type { DateRange } from '@/types/report';
-
-const QUESTION_COUNTS = { daily: 5, timed: 10 };
 
 function createId(db: TestDatabase) {
   return db.getRandom().toString(36);
@@ -51,20 +50,7 @@ export function insertReviews(db: TestDatabase, localDate: DateKey, reviewCount:
 }
 
 export function insertAttempts(db: TestDatabase, date: DateKey, mode: QuizMode, scores: number[]) {
-  const questionIds = Array.from(
-    { length: QUESTION_COUNTS[mode] },
-    (_, index) => `question-${index}`,
-  );
-  const attempts = scores.map((score) => ({
-    id: createId(db),
-    mode,
-    date,
-    questionIds: JSON.stringify(questionIds),
-    answers: JSON.stringify(questionIds.map(() => 0)),
-    score,
-    durationSec: 60,
-    finishedAt: toNoonTimestamp(date),
-  }));
+  const attempts = scores.map((score) => buildAttemptRow({ id: createId(db), mode, date, score }));
   return db.insertRows('quizAttempts', attempts);
 }
 
