@@ -24,7 +24,12 @@ export function HeaderPill({
   const foreground = isUrgent ? 'onErrorContainer' : 'onAccentContainer';
   const backgroundColor = isUrgent ? colors.errorContainer : colors.accentContainer;
   return (
-    <View accessible {...accessibilityProps} style={[styles.pill, outline, { backgroundColor }]}>
+    <View
+      accessible
+      accessibilityLanguage="ta"
+      {...accessibilityProps}
+      style={[styles.pill, outline, { backgroundColor }]}
+    >
       <Icon name={icon} size={20} color={foreground} />
       <AppText variant="heading" color={foreground} maxScale={MAX_BAR_TEXT_SCALE}>
         {value}

@@ -7,7 +7,7 @@ import { listUncelebratedBadges } from '@/database/repositories/earnedBadges';
 import { useCommand } from '@/hooks/useCommand';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useToday } from '@/hooks/useToday';
-import type { BadgeStatus } from '@/types/badges';
+import type { BadgeStatus, EarnedBadge } from '@/types/badges';
 import type { Badge } from '@/types/content';
 
 /** Returns null when no badge has been earned. */
@@ -45,16 +45,21 @@ export function usePendingCelebration(): { badge: Badge; dismiss: () => void } |
   });
   const { mutate: storeDismissal } = useCommand(dismissCelebration, { tables: ['earnedBadges'] });
   // Also kept in memory, so that a slow or failed write cannot leave the dialog open.
-  const [dismissedIds, setDismissedIds] = useState<string[]>([]);
+  const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
 
-  const nextRow = pendingRows?.find((row) => !dismissedIds.includes(row.badgeId));
+  const nextRow = pendingRows?.find((row) => !dismissedKeys.includes(getAwardKey(row)));
   const badge = nextRow && findBadge(nextRow.badgeId);
   if (!badge) return null;
   return {
     badge,
     dismiss: () => {
-      setDismissedIds([...dismissedIds, badge.id]);
+      setDismissedKeys([...dismissedKeys, getAwardKey(nextRow)]);
       storeDismissal(badge.id);
     },
   };
+}
+
+/** Includes `earnedAt`, because a badge that a restore removed can be earned again. */
+function getAwardKey({ badgeId, earnedAt }: EarnedBadge): string {
+  return `${badgeId} ${earnedAt}`;
 }

@@ -1,10 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { MedalReveal } from '@/app/achievements/MedalReveal';
+import { AppText } from '@/components/AppText';
 import { Dialog } from '@/components/Dialog';
+import { Icon } from '@/components/Icon';
+import { RADII, SPACING } from '@/constants/layout';
 import { ACHIEVEMENT_STRINGS } from '@/constants/strings/achievements';
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { useTheme } from '@/context/ThemeContext';
 import { usePendingCelebration } from '@/hooks/useBadges';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import type { RouteName, TabParams } from '@/types/navigation';
@@ -22,6 +27,7 @@ const INTERRUPTIBLE_ROUTES: readonly (string | undefined)[] = [
 /** Shows each newly earned badge once, as soon as the focused `routeName` can be interrupted. */
 export function BadgeCelebration({ routeName }: { routeName?: string }): ReactElement | null {
   const navigation = useNavigation();
+  const { colors, outline, isLargeText } = useTheme();
   const isAppActive = useIsAppActive();
   const celebration = usePendingCelebration();
   if (!celebration || !isAppActive || !INTERRUPTIBLE_ROUTES.includes(routeName)) return null;
@@ -42,6 +48,33 @@ export function BadgeCelebration({ routeName }: { routeName?: string }): ReactEl
       }}
       cancelLabel={COMMON_STRINGS.close}
       onCancel={dismiss}
-    />
+    >
+      {/* With large text, the condition would push the buttons out of view. */}
+      {!isLargeText && (
+        <View style={[styles.condition, outline, { backgroundColor: colors.primaryContainer }]}>
+          <Icon name="checkmark-circle" color="onPrimaryContainer" />
+          <AppText
+            variant="caption"
+            weight="semibold"
+            color="onPrimaryContainer"
+            style={styles.conditionText}
+          >
+            {badge.conditionTa}
+          </AppText>
+        </View>
+      )}
+    </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  condition: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADII.control,
+  },
+  conditionText: { flexShrink: 1 },
+});

@@ -1,4 +1,6 @@
 import { QUIZ_STRINGS } from '@/constants/strings/quiz';
+import type { TextVariant } from '@/constants/typography';
+import type { QuizQuestion } from '@/types/content';
 import type { DateKey } from '@/types/date';
 import type { QuizAttempt } from '@/types/quiz';
 import { addDaysToDateKey, formatDate } from '@/utils/date';
@@ -19,4 +21,9 @@ export function formatAttemptName({ mode, date }: QuizAttempt, today: DateKey): 
 export function formatAttemptDate({ date }: QuizAttempt, today: DateKey): string {
   if (date === today) return QUIZ_STRINGS.today;
   return date === addDaysToDateKey(today, -1) ? QUIZ_STRINGS.yesterday : formatDate(date);
+}
+
+/** The font's digits are small, so options that are all numbers take the next larger style. */
+export function getOptionVariant({ options }: QuizQuestion): TextVariant {
+  return options.every((option) => /^[\d,.%]+$/.test(option)) ? 'heading' : 'label';
 }

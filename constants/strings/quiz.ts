@@ -23,7 +23,7 @@ export const QUIZ_STRINGS = {
   formatDailyRules: (questionCount: number): string =>
     `${questionCount} கேள்விகள் · நாளுக்கு ஒரு முறை`,
   formatTimedRules: (questionCount: number, seconds: number): string =>
-    `${questionCount} கேள்விகள் · ${formatSeconds(seconds)}`,
+    `${questionCount} கேள்விகள் · ${seconds}\u00a0வினாடிகள்`,
   formatCompleted: (score: number, questionCount: number): string =>
     `முடிந்தது, மதிப்பெண் ${score}/${questionCount}`,
   formatBestScore: (score: number, questionCount: number): string =>

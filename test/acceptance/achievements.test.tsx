@@ -40,6 +40,20 @@ describe('the grid', () => {
     expect(screen.getByText(findBadge('timed-quiz-eight').conditionTa)).toBeOnTheScreen();
     expect(screen.getByText('6/8')).toBeOnTheScreen();
   });
+
+  test.each([
+    ['முதல் அடி', 'நூலகம்'],
+    ['மின்னல் வேகம்', 'வினாடி வினா'],
+    ['நினைவாற்றல்', 'பயிற்சி அட்டை'],
+    ['முதல் பகிர்வு', 'பொன்மொழி'],
+  ])('leads from the locked badge %s to the screen %s', async (badgeName, screenTitle) => {
+    await renderApp();
+    await openMenuEntry('பதக்கங்கள்');
+
+    await press(new RegExp(`^${badgeName},`));
+
+    expect(screen.getByRole('heading', { name: screenTitle })).toBeOnTheScreen();
+  });
 });
 
 describe('the celebration', () => {

@@ -135,10 +135,21 @@ describe('day rollover', () => {
     expect(screen.getByRole('button', START_BUTTON)).toBeOnTheScreen();
   });
 
-  test('the next quiz is available on resuming the next morning', async () => {
+  test('Home offers the next quiz on resuming the next morning', async () => {
     await renderHubAfterAttempt('2027-07-15');
+    await press('பின் செல்');
+    expect(screen.getByLabelText('இன்றைய சவால், முடிந்தது · 3/5')).toBeOnTheScreen();
 
     await resumeAppAt('2027-07-16T07:00:00');
+
+    expect(screen.getByLabelText('இன்றைய சவால், 5 கேள்விகள்')).toBeOnTheScreen();
+  });
+
+  test('an open hub offers the next quiz at midnight', async () => {
+    jest.setSystemTime(new Date('2027-07-14T23:59:00'));
+    await renderHubAfterAttempt('2027-07-14');
+
+    await advanceTime(60_000);
 
     expect(screen.getByRole('button', START_BUTTON)).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getOptionVariant } from '@/app/quiz/formatting';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
@@ -56,7 +57,11 @@ export function OptionButton({ item, optionIndex, onPress }: OptionButtonProps):
           </AppText>
         )}
       </View>
-      <AppText variant="label" style={!isLargeText && styles.text}>
+      <AppText
+        variant={getOptionVariant(item.question)}
+        weight="semibold"
+        style={!isLargeText && styles.text}
+      >
         {text}
       </AppText>
     </Touchable>

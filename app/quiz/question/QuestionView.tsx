@@ -10,6 +10,7 @@ import {
 
 import { DoubleTapGuard } from '@/app/quiz/DoubleTapGuard';
 import { AnswerFeedback } from '@/app/quiz/question/AnswerFeedback';
+import { BottomPanel } from '@/app/quiz/question/BottomPanel';
 import { OptionButton } from '@/app/quiz/question/OptionButton';
 import { ProgressSegments } from '@/app/quiz/question/ProgressSegments';
 import { AppText } from '@/components/AppText';
@@ -57,25 +58,15 @@ export function QuestionView({
     scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }
 
-  const footer = isAnswered && (
-    <>
-      {isFeedbackFixed && <AnswerFeedback item={item} />}
-      <Button
-        label={isLastQuestion ? QUIZ_STRINGS.showResult : QUIZ_STRINGS.nextQuestion}
-        onPress={isLastQuestion ? onFinish : () => setQuestionIndex(questionIndex + 1)}
-      />
-    </>
-  );
-
   return (
     <DoubleTapGuard layoutKey={`${questionIndex}:${isAnswered}`}>
       <Screen
         isModal
         title={QUIZ_STRINGS.formatQuestionNumber(questionIndex + 1, items.length)}
         headerActions={timer}
-        footer={footer}
       >
-        <ScreenScrollView key={questionIndex} ref={scrollRef}>
+        {/* tabIndex lets a keyboard scroll once the options are disabled. */}
+        <ScreenScrollView key={questionIndex} ref={scrollRef} tabIndex={0}>
           <ProgressSegments items={items} currentIndex={questionIndex} />
           <AppText role="heading" variant="heading" style={styles.prompt}>
             {promptTa}
@@ -94,6 +85,15 @@ export function QuestionView({
             </View>
           )}
         </ScreenScrollView>
+        {isAnswered && (
+          <BottomPanel>
+            {isFeedbackFixed && <AnswerFeedback item={item} />}
+            <Button
+              label={isLastQuestion ? QUIZ_STRINGS.showResult : QUIZ_STRINGS.nextQuestion}
+              onPress={isLastQuestion ? onFinish : () => setQuestionIndex(questionIndex + 1)}
+            />
+          </BottomPanel>
+        )}
       </Screen>
     </DoubleTapGuard>
   );

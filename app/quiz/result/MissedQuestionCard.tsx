@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getOptionVariant } from '@/app/quiz/formatting';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
@@ -26,7 +27,7 @@ export function MissedQuestionCard({ item }: { item: QuizItem }): ReactElement {
     <Card {...linkProps} style={[styles.card, !isLargeText && styles.horizontal]}>
       <View style={[styles.text, !isLargeText && styles.fill]}>
         <AppText>{promptTa}</AppText>
-        <AppText variant="label" weight="bold" color="primary">
+        <AppText variant={getOptionVariant(item.question)} weight="bold" color="primary">
           {options[correctIndex]}
         </AppText>
         <AppText variant="caption" color="textSecondary">

@@ -25,6 +25,7 @@ export function ResultFigures({ summary }: { summary: ResultSummary }): ReactEle
         <View
           key={label}
           accessible
+          accessibilityLanguage="ta"
           role="group"
           aria-label={`${label} ${value}`}
           style={isLargeText ? styles.figureRow : styles.figureColumn}

@@ -29,7 +29,7 @@ interface ResultViewProps {
 
 export function ResultView({ title, summary, items, onDone }: ResultViewProps): ReactElement {
   const { isLargeText } = useTheme();
-  const { mutate: addQuestionCards, isPending } = useAddQuestionCards();
+  const { mutate: addQuestionCards, isPending, isSuccess: areCardsAdded } = useAddQuestionCards();
   const { score, questionCount } = summary;
   const missedItems = items.filter((item) => !isAnswerCorrect(item));
 
@@ -37,7 +37,7 @@ export function ResultView({ title, summary, items, onDone }: ResultViewProps): 
     AccessibilityInfo.announceForAccessibility(QUIZ_STRINGS.formatScore(score, questionCount));
   }, [score, questionCount]);
 
-  const addCardsButton = missedItems.length > 0 && (
+  const addCardsButton = missedItems.length > 0 && !areCardsAdded && (
     <Button
       variant="outline"
       icon="albums-outline"
@@ -50,7 +50,7 @@ export function ResultView({ title, summary, items, onDone }: ResultViewProps): 
   return (
     <DoubleTapGuard>
       <HeroStatusBar />
-      <ScrollView bounces={false}>
+      <ScrollView bounces={false} tabIndex={0}>
         <ResultHeader
           title={title}
           summary={summary}

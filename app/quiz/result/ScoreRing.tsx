@@ -39,6 +39,7 @@ export function ScoreRing({
   return (
     <View
       accessible
+      accessibilityLanguage="ta"
       role="img"
       aria-label={QUIZ_STRINGS.formatScore(score, questionCount)}
       style={styles.container}
