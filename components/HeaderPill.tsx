@@ -13,14 +13,14 @@ interface HeaderPillProps extends Required<Pick<AccessibilityProps, 'role' | 'ar
   isUrgent?: boolean;
 }
 
-/** A read-only figure at the end of a screen's header. */
+/** A read-only figure at the end of a screen's header. Large text drops the icon to fit the title. */
 export function HeaderPill({
   icon,
   value,
   isUrgent = false,
   ...accessibilityProps
 }: HeaderPillProps): ReactElement {
-  const { colors, outline } = useTheme();
+  const { colors, outline, isLargeText } = useTheme();
   const foreground = isUrgent ? 'onErrorContainer' : 'onAccentContainer';
   const backgroundColor = isUrgent ? colors.errorContainer : colors.accentContainer;
   return (
@@ -28,9 +28,9 @@ export function HeaderPill({
       accessible
       accessibilityLanguage="ta"
       {...accessibilityProps}
-      style={[styles.pill, outline, { backgroundColor }]}
+      style={[styles.pill, !isLargeText && styles.withIcon, outline, { backgroundColor }]}
     >
-      <Icon name={icon} size={20} color={foreground} />
+      {!isLargeText && <Icon name={icon} size={20} color={foreground} />}
       <AppText variant="heading" color={foreground} maxScale={MAX_BAR_TEXT_SCALE}>
         {value}
       </AppText>
@@ -43,11 +43,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    // Keeps the width constant while a countdown's digits change.
-    minWidth: 88,
     marginRight: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
   },
+  // Keeps the width constant while a countdown's digits change.
+  withIcon: { minWidth: 88 },
 });

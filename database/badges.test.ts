@@ -5,6 +5,8 @@ import { awardBadges, findLatestBadge, listBadgeStatuses } from '@/database/badg
 import { saveReadingProgress } from '@/database/commands/saveReadingProgress';
 import { createTestDatabase, TEST_NOW } from '@/test/database';
 import { buildAttemptRow } from '@/test/factories/quiz';
+import { buildShareCard } from '@/test/factories/quotes';
+import { buildCardReview } from '@/test/factories/studyCards';
 
 const TIMESTAMP = TEST_NOW.toISOString();
 
@@ -57,16 +59,8 @@ const setStreak = (count) =>
 const setDailyScore = (score) => db.insertRows('quizAttempts', [buildAttemptRow({ score })]);
 const setTimedScore = (score) =>
   db.insertRows('quizAttempts', [buildAttemptRow({ mode: 'timed', score })]);
-
-function setReviewCount(count) {
-  const review = { cardId: 'card', grade: 'good', localDate: '2027-07-15', reviewedAt: TIMESTAMP };
-  return insertCopies('cardReviews', review, count);
-}
-
-function setShareCardCount(count) {
-  const card = { quoteId: 'quote', background: 0, fontSize: 24, align: 'center', imagePath: '' };
-  return insertCopies('shareCards', { ...card, createdAt: TIMESTAMP }, count);
-}
+const setReviewCount = (count) => insertCopies('cardReviews', buildCardReview(), count);
+const setShareCardCount = (count) => insertCopies('shareCards', buildShareCard(), count);
 
 describe.each([
   ['first-article', 1, setArticleCount],

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { BadgeCard } from '@/app/achievements/BadgeCard';
 import { Grid } from '@/components/Grid';
 import { HeaderPill } from '@/components/HeaderPill';
-import { LoadingIndicator } from '@/components/LoadingIndicator';
+import { PendingScreen } from '@/components/PendingScreen';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { ACHIEVEMENT_STRINGS } from '@/constants/strings/achievements';
@@ -12,13 +12,7 @@ import { useBadgeStatuses } from '@/hooks/useBadges';
 
 export function AchievementsScreen(): ReactElement {
   const statuses = useBadgeStatuses();
-  if (!statuses) {
-    return (
-      <Screen title={FEATURE_NAMES.achievements}>
-        <LoadingIndicator />
-      </Screen>
-    );
-  }
+  if (!statuses) return <PendingScreen title={FEATURE_NAMES.achievements} />;
 
   const earnedCount = statuses.filter(({ state }) => state === 'earned').length;
   return (

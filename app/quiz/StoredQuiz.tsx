@@ -3,8 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { Countdown } from '@/app/quiz/question/Countdown';
 import { QuestionView } from '@/app/quiz/question/QuestionView';
-import { LoadingIndicator } from '@/components/LoadingIndicator';
-import { Screen } from '@/components/Screen';
+import { PendingScreen } from '@/components/PendingScreen';
 import { QUIZ_STRINGS } from '@/constants/strings/quiz';
 import { QUESTIONS } from '@/content/questions';
 import { listQuizItems } from '@/domain/quiz';
@@ -27,13 +26,7 @@ export function StoredQuiz({ mode }: { mode: QuizMode }): ReactElement {
     }
   }, [quiz, isResultRequested, navigation]);
 
-  if (!quiz) {
-    return (
-      <Screen isModal title={QUIZ_STRINGS.modeNames[mode]}>
-        <LoadingIndicator />
-      </Screen>
-    );
-  }
+  if (!quiz) return <PendingScreen isModal title={QUIZ_STRINGS.modeNames[mode]} />;
   return (
     <QuestionView
       items={listQuizItems(quiz, QUESTIONS)}
