@@ -7,6 +7,12 @@ import { DEFAULT_SETTINGS } from '@/types/settings';
 /** Opens the studio for the listed quote whose text is `textTa`. */
 export async function openStudio({ page }: AppDriver, textTa: string) {
   const listItem = page.getByRole('article').filter({ hasText: textTa });
+  // The list mounts only the quotes near its scroll position.
+  await expect(async () => {
+    if ((await listItem.count()) === 0)
+      await page.getByRole('article').last().scrollIntoViewIfNeeded();
+    expect(await listItem.count()).toBe(1);
+  }).toPass({ timeout: 30_000 });
   await listItem.getByRole('button', { name: 'பட அட்டை செய்' }).tap();
 }
 

@@ -35,14 +35,16 @@ export function CardControls({
         value={cardStyle.background}
         onChange={(background) => onChange({ background })}
       />
-      <FontSizeSlider
-        value={cardStyle.fontSize}
-        minimum={MIN_CARD_FONT_SIZE}
-        maximum={maxFontSize}
-        step={1}
-        onDrag={setFontSize}
-        onChange={setFontSize}
-      />
+      {maxFontSize > MIN_CARD_FONT_SIZE && (
+        <FontSizeSlider
+          value={cardStyle.fontSize}
+          minimum={MIN_CARD_FONT_SIZE}
+          maximum={maxFontSize}
+          step={1}
+          onDrag={setFontSize}
+          onChange={setFontSize}
+        />
+      )}
       <SegmentedControl
         label={CARD_STUDIO_STRINGS.alignment}
         options={ALIGNMENT_OPTIONS}
