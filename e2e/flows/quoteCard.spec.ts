@@ -41,8 +41,9 @@ function listLongestPassages() {
 
 async function setFontSize({ page }: AppDriver, size: 'smallest' | 'largest') {
   const label = size === 'smallest' ? 'எழுத்தைச் சிறிதாக்கு' : 'எழுத்தைப் பெரிதாக்கு';
-  const stepButton = page.getByLabel(label);
-  while (await stepButton.isEnabled()) await stepButton.tap();
+  const enabledStepButton = page.getByLabel(label).and(page.locator(':enabled'));
+  await expect(page.getByTestId('card-quote')).toBeVisible();
+  while (await enabledStepButton.isVisible()) await enabledStepButton.dispatchEvent('click');
 }
 
 async function expectCardTextToFit({ page }: AppDriver) {
