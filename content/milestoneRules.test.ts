@@ -1,3 +1,4 @@
+import { getEarliestDate } from '@/domain/timeline';
 import { facts, getById } from '@/scripts/content/evidence';
 import { findUnsupportedFigures } from '@/scripts/content/figures';
 import {
@@ -18,6 +19,24 @@ describe('the timeline', () => {
 
   test('has unique ids', () => {
     expect(findDuplicates(getIds(milestones))).toEqual([]);
+  });
+
+  test('is in year order', () => {
+    const years = milestones.map(({ year }) => year);
+
+    expect(years).toEqual([...years].sort());
+  });
+
+  test('is in date order where the month is known', () => {
+    const dates = milestones.filter(({ month }) => month).map(getEarliestDate);
+
+    expect(dates).toEqual([...dates].sort());
+  });
+
+  test('has the order to reopen schools after he took office', () => {
+    const ids = getIds(milestones.filter(({ year }) => year === 1954));
+
+    expect(ids.slice(0, 2)).toEqual(['1954-chief-minister', '1954-schools-reopened']);
   });
 
   test('starts in 1903', () => {

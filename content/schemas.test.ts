@@ -21,9 +21,9 @@ describe.each<FileCase>([
   ['subject.json', subjectSchema],
   ['categories.json', z.array(categorySchema)],
   ['badges.json', z.array(badgeSchema)],
+  ['milestones.json', z.array(milestoneSchema)],
   ['quotes.json', z.array(bundledQuoteSchema)],
   ...listFileCases('articles', articleSchema),
-  ...listFileCases('milestones', z.array(milestoneSchema)),
   ...listFileCases('questions', z.array(quizQuestionSchema)),
 ])('%s', (relativePath, schema) => {
   test('matches its schema', () => {

@@ -26,7 +26,7 @@ export function readArticles(): Article[] {
 }
 
 export function readMilestones(): Milestone[] {
-  return readDirectory('milestones', z.array(milestoneSchema)).flat();
+  return readContentFile('milestones.json', z.array(milestoneSchema));
 }
 
 export function readQuestions(): QuizQuestion[] {
