@@ -5,6 +5,7 @@ import { openDatabase } from '@/database/openDatabase';
 import { upsertSettings } from '@/database/repositories/settings';
 import { interceptStatements } from '@/dev/interceptStatements';
 import { insertSampleData } from '@/dev/sampleData';
+import { insertHeavyUsage } from '@/dev/sampleData/heavyUsage';
 import type { SqlConnection } from '@/types/database';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/types/settings';
 
@@ -18,6 +19,8 @@ export async function openScenarioConnection(parameters: URLSearchParams): Promi
   await result.database.runTransaction(async (transaction) => {
     await upsertSettings(transaction, settingsSchema.parse({ ...DEFAULT_SETTINGS, ...overrides }));
     if (parameters.get('data') === 'sample') await insertSampleData(transaction, new Date());
+    if (parameters.get('data') === 'heavy')
+      await insertHeavyUsage(transaction, 1, new Date(), Math.random);
   });
   if (parameters.get('data') === 'newer') {
     await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
