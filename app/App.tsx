@@ -10,6 +10,7 @@ import { RecoveryBoundary } from '@/app/startup/RecoveryBoundary';
 import { SettingsProvider } from '@/app/startup/SettingsProvider';
 import { useBundledFonts } from '@/app/startup/useBundledFonts';
 import { ToastView } from '@/components/ToastView';
+import { OverlayProvider } from '@/context/OverlayContext';
 import { ServicesContext } from '@/context/ServicesContext';
 import { ThemeProvider } from '@/context/ThemeContext';
 import { ToastProvider } from '@/context/ToastContext';
@@ -32,7 +33,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
                 <DatabaseProvider>
                   <RecoveryBoundary>
                     <SettingsProvider>
-                      <AppNavigation />
+                      <OverlayProvider>
+                        <AppNavigation />
+                      </OverlayProvider>
                       <ToastView />
                     </SettingsProvider>
                   </RecoveryBoundary>

@@ -3,6 +3,7 @@ import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastView } from '@/components/ToastView';
+import { useIsFirstOverlay } from '@/context/OverlayContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useVisibleToast } from '@/context/ToastContext';
 
@@ -20,9 +21,12 @@ export function Overlay({
   label,
   onClose,
   children,
-}: PropsWithChildren<OverlayProps>): ReactElement {
+}: PropsWithChildren<OverlayProps>): ReactElement | null {
   const { colors } = useTheme();
   const toast = useVisibleToast();
+  const isFirstOverlay = useIsFirstOverlay();
+  if (!isFirstOverlay) return null;
+
   return (
     <Modal
       aria-label={label}

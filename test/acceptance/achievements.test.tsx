@@ -90,6 +90,19 @@ describe('the celebration', () => {
     expect(screen.queryByText(CELEBRATION_MESSAGE)).toBeNull();
   });
 
+  test('waits until an open sheet has closed', async () => {
+    const db = await createTestDatabase();
+    await db.insertRows('activeQuizzes', [buildActiveQuizRow({ correctCount: 8 })]);
+    await renderApp({ db });
+    await press('எல்லாப் பகுதிகளும்');
+    await advanceTime(120_000);
+    expect(screen.queryByText(CELEBRATION_MESSAGE)).toBeNull();
+
+    await press('மூடு');
+
+    expect(screen.getByText(CELEBRATION_MESSAGE)).toBeOnTheScreen();
+  });
+
   test('waits until the app is active', async () => {
     await setAppState('background');
     await renderWithPendingBadges('first-article');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { findArticle } from '@/content/articles';
 import { QUESTIONS } from '@/content/questions';
-import { createTestDatabase } from '@/test/database';
+import { createTestDatabase, TEST_NOW } from '@/test/database';
 import { buildAttemptRow } from '@/test/factories/quiz';
 import { pressAndWait, renderQuizHub } from '@/test/quiz';
 import {
@@ -17,6 +17,10 @@ import { press } from '@/test/renderApp';
 async function renderResult(...attempts) {
   const db = await createTestDatabase();
   await db.insertRows('quizAttempts', attempts.map(buildAttemptRow));
+  // Without the badge, a perfect attempt would open its celebration over Home.
+  await db.insertRows('earnedBadges', [
+    { badgeId: 'perfect-daily-quiz', earnedAt: TEST_NOW.toISOString() },
+  ]);
   await renderQuizHub({ db });
   await pressAndWait(/^இன்றைய சவால், இன்று/);
   return db;
