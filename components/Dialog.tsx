@@ -13,7 +13,7 @@ interface DialogProps {
   title: string;
   message: string;
   illustration?: ReactElement;
-  confirmButton: ButtonProps;
+  confirmButton?: ButtonProps;
   cancelLabel?: string;
   onCancel: () => void;
 }
@@ -42,7 +42,7 @@ export function Dialog({
               {message}
             </AppText>
             {children}
-            <Button {...confirmButton} style={styles.confirmButton} />
+            {confirmButton && <Button {...confirmButton} style={styles.confirmButton} />}
             <Button variant="text" label={cancelLabel} onPress={onCancel} />
           </ScrollView>
         </Card>

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactElement, useEffect, useRef, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { DiscardDialog } from '@/components/DiscardDialog';
 import { Screen, type ScreenProps } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { useActionLock } from '@/utils/useActionLock';
 
 interface EditorScreenProps extends Pick<ScreenProps, 'title' | 'headerActions'> {
   hasChanges: boolean;
@@ -22,19 +23,15 @@ export function EditorScreen({
 }: PropsWithChildren<EditorScreenProps>): ReactElement {
   const navigation = useNavigation();
   const [status, setStatus] = useState<'editing' | 'saving' | 'saved'>('editing');
-  // The second press of a double tap can arrive before `status` has rendered.
-  const isLockedRef = useRef(false);
+  const runLocked = useActionLock();
 
   useEffect(() => {
     if (status === 'saved') navigation.goBack();
   }, [status, navigation]);
 
   async function saveDraft(): Promise<void> {
-    if (isLockedRef.current) return;
-    isLockedRef.current = true;
     setStatus('saving');
     const isSaved = await onSave().catch(() => false);
-    isLockedRef.current = isSaved;
     setStatus(isSaved ? 'saved' : 'editing');
   }
 
@@ -43,7 +40,11 @@ export function EditorScreen({
       {...screenProps}
       isModal
       footer={
-        <Button label={COMMON_STRINGS.save} isBusy={status === 'saving'} onPress={saveDraft} />
+        <Button
+          label={COMMON_STRINGS.save}
+          isBusy={status !== 'editing'}
+          onPress={() => runLocked(saveDraft)}
+        />
       }
     >
       <ScreenScrollView>{children}</ScreenScrollView>

@@ -42,9 +42,7 @@ export function NoVoiceDialog({
       title={title}
       message={NO_VOICE_STRINGS.message}
       confirmButton={
-        isIos
-          ? { label: NO_VOICE_STRINGS.acknowledge, onPress: onClose }
-          : { label: NO_VOICE_STRINGS.openSettings, onPress: openSettings }
+        isIos ? undefined : { label: NO_VOICE_STRINGS.openSettings, onPress: openSettings }
       }
       cancelLabel={COMMON_STRINGS.close}
       onCancel={onClose}

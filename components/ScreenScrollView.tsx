@@ -10,6 +10,8 @@ export function ScreenScrollView({
 }: ComponentPropsWithRef<typeof ScrollView>): ReactElement {
   return (
     <ScrollView
+      // Lets a hardware keyboard scroll content that has no control of its own.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[SCREEN_CONTENT, contentContainerStyle]}
       {...scrollViewProps}

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { AppTextInput, type AppTextInputProps } from '@/components/AppTextInput';
@@ -7,6 +7,7 @@ import { RADII, SPACING } from '@/constants/layout';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useTheme } from '@/context/ThemeContext';
 import { countLetters } from '@/utils/text';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 interface TextFieldProps extends AppTextInputProps {
   label: string;
@@ -35,9 +36,7 @@ export function TextField({
   const message = getLengthError(letterCount, maxLetters, isSubmitted) ?? error;
   const validBorderColor = isFocused ? colors.primary : colors.controlBorder;
 
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View style={styles.field}>

@@ -1,6 +1,6 @@
 import type { TamilVoice } from '@/types/speech';
 
-const SPEECH_RATES = [0.75, 1, 1.25, 1.5] as const;
+export const SPEECH_RATES = [0.75, 1, 1.25, 1.5] as const;
 
 /** Returns the next rate above `rate`, or the slowest after the fastest. */
 export function getNextSpeechRate(rate: number): number {

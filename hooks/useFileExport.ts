@@ -5,6 +5,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import type { ExportAction, ExportFile, FileExport, FileKind } from '@/types/files';
 import { formatDate } from '@/utils/date';
+import { useActionLock } from '@/utils/useActionLock';
 
 interface FileExportOptions {
   kind: FileKind;
@@ -28,8 +29,7 @@ export function useFileExport({
   const { files, getNow } = useServices();
   const { showToast } = useToast();
   const [busyAction, setBusyAction] = useState<ExportAction | null>(null);
-  // A second tap can arrive before `busyAction` has rendered.
-  const isBusyRef = useRef(false);
+  const runLocked = useActionLock();
   const isMountedRef = useRef(false);
 
   useEffect(() => {
@@ -50,8 +50,6 @@ export function useFileExport({
   }
 
   async function exportFile(action: ExportAction): Promise<void> {
-    if (isBusyRef.current) return;
-    isBusyRef.current = true;
     setBusyAction(action);
     try {
       const timestamp = formatDate(getNow().toISOString(), 'yyyy-MM-dd-HHmmss');
@@ -63,10 +61,13 @@ export function useFileExport({
       const message = getErrorMessage?.(error) ?? FILE_STRINGS.failed[action];
       showToast({ message, isError: true });
     } finally {
-      isBusyRef.current = false;
       setBusyAction(null);
     }
   }
 
-  return { save: () => exportFile('save'), share: () => exportFile('share'), busyAction };
+  return {
+    save: () => runLocked(() => exportFile('save')),
+    share: () => runLocked(() => exportFile('share')),
+    busyAction,
+  };
 }

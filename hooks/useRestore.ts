@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useDatabase } from '@/context/DatabaseContext';
 import { useServices } from '@/context/ServicesContext';
@@ -7,6 +7,7 @@ import { useToast } from '@/context/ToastContext';
 import { createCommandContext } from '@/database/commandContext';
 import { restoreBackup } from '@/database/commands/restoreBackup';
 import type { Backup } from '@/types/backup';
+import { useActionLock } from '@/utils/useActionLock';
 
 interface Restore {
   status: 'idle' | 'restoring' | 'restored' | 'failed';
@@ -22,12 +23,9 @@ export function useRestore(backup: Backup): Restore {
   const { dismissToast } = useToast();
   const [status, setStatus] = useState<Restore['status']>('idle');
   const [percent, setPercent] = useState(0);
-  // The second press of a double tap can arrive before `status` has rendered.
-  const isLockedRef = useRef(false);
+  const runLocked = useActionLock();
 
   async function startRestore(): Promise<void> {
-    if (isLockedRef.current) return;
-    isLockedRef.current = true;
     // A pending undo would insert its rows into the restored data.
     dismissToast();
     speech.stop();
@@ -38,7 +36,6 @@ export function useRestore(backup: Backup): Restore {
       await restoreBackup(context, { backup, onProgress: setPercent });
     } catch (error) {
       console.error('Command restoreBackup failed', error);
-      isLockedRef.current = false;
       setStatus('failed');
       return;
     }
@@ -46,5 +43,5 @@ export function useRestore(backup: Backup): Restore {
     setStatus('restored');
   }
 
-  return { status, percent, startRestore };
+  return { status, percent, startRestore: () => runLocked(startRestore) };
 }

@@ -25,7 +25,7 @@ export function BackupScreen(): ReactElement {
   const backupExport = useBackupExport();
   return (
     <Screen title={BACKUP_STRINGS.title} footer={<SaveShareButtons {...backupExport} />}>
-      <ScreenScrollView tabIndex={0}>
+      <ScreenScrollView>
         {counts ? <BackupContents counts={counts} /> : <LoadingIndicator />}
       </ScreenScrollView>
     </Screen>

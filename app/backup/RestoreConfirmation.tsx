@@ -53,7 +53,7 @@ export function RestoreConfirmation({
   return (
     <Screen title={RESTORE_STRINGS.title} footer={footer}>
       {/* The key makes each status start at the top. */}
-      <ScreenScrollView key={status} tabIndex={0}>
+      <ScreenScrollView key={status}>
         {status === 'idle' && <RestoreSummary backup={backup} storedCounts={storedCounts} />}
         {status === 'restoring' && <RestoreProgress percent={percent} />}
         {status === 'failed' && (

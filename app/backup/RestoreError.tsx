@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconCaption } from '@/app/backup/IconCaption';
-import { useAnnouncement } from '@/app/backup/useAnnouncement';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 import { EmptyState } from '@/components/EmptyState';
 import { IconIllustration } from '@/components/IconIllustration';
 import { SPACING } from '@/constants/layout';

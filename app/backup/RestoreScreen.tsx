@@ -25,7 +25,7 @@ export function RestoreScreen(): ReactElement {
   return (
     <Screen title={RESTORE_STRINGS.title}>
       {/* The key makes each error start at its title. */}
-      <ScreenScrollView key={rejection?.errorCode} tabIndex={0}>
+      <ScreenScrollView key={rejection?.errorCode}>
         <FilePrompt rejection={rejection} isReading={isReading} onPick={pickBackup} />
       </ScreenScrollView>
     </Screen>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BackupPanel } from '@/app/backup/BackupPanel';
 import { CountComparison } from '@/app/backup/CountComparison';
-import { useAnnouncement } from '@/app/backup/useAnnouncement';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';

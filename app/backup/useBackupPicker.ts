@@ -1,9 +1,10 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { parseBackup } from '@/domain/backup';
 import type { FileService } from '@/services/files';
 import { type Backup, BACKUP_MAX_BYTES, type BackupError } from '@/types/backup';
+import { useActionLock } from '@/utils/useActionLock';
 
 export type Rejection = BackupError | { errorCode: 'read-failed' };
 type Selection = { ok: true; backup: Backup } | ({ ok: false } & Rejection);
@@ -20,19 +21,20 @@ export function useBackupPicker(): BackupPicker {
   const { files } = useServices();
   const [selection, setSelection] = useState<Selection | null>(null);
   const [isReading, setIsReading] = useState(false);
-  // The system picker rejects a second request, and a double tap can precede the next render.
-  const isLockedRef = useRef(false);
+  const runLocked = useActionLock();
 
   async function pickBackup(): Promise<void> {
-    if (isLockedRef.current) return;
-    isLockedRef.current = true;
     setIsReading(true);
     setSelection(await readSelection(files));
     setIsReading(false);
-    isLockedRef.current = false;
   }
 
-  return { selection, isReading, pickBackup, clearSelection: () => setSelection(null) };
+  return {
+    selection,
+    isReading,
+    pickBackup: () => runLocked(pickBackup),
+    clearSelection: () => setSelection(null),
+  };
 }
 
 /** Returns null when the user cancels the picker. */

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { FlipCard } from '@/app/cards/FlipCard';
 import { GRADE_BUTTON_HEIGHT, GradeButtons } from '@/app/cards/GradeButtons';
 import { ReviewSummary } from '@/app/cards/ReviewSummary';
-import { useActionLock } from '@/app/cards/useActionLock';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { LoadingIndicator } from '@/components/LoadingIndicator';
@@ -17,6 +16,7 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useCardReview } from '@/hooks/useCardReview';
 import { useReviewQueue } from '@/hooks/useStudyCards';
 import type { StudyCard } from '@/types/studyCards';
+import { DOUBLE_TAP_TIMEOUT_MS, useActionLock } from '@/utils/useActionLock';
 
 export function CardReviewScreen(): ReactElement {
   const queue = useReviewQueue();
@@ -31,7 +31,8 @@ export function CardReviewScreen(): ReactElement {
 function ReviewSession({ queue }: { queue: readonly StudyCard[] }): ReactElement {
   const navigation = useNavigation();
   const review = useCardReview(queue);
-  const runAction = useActionLock();
+  // An action replaces the control under the finger, which a double tap would then press.
+  const runAction = useActionLock(DOUBLE_TAP_TIMEOUT_MS);
   const { currentCard, gradedCards, isRevealed } = review;
   const cardNumber = Math.min(gradedCards.length + 1, queue.length);
 

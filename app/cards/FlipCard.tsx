@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { AccessibilityInfo, type ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { formatSpokenFront } from '@/app/cards/labels';
@@ -18,6 +18,7 @@ import { findArticle } from '@/content/articles';
 import { useTheme } from '@/context/ThemeContext';
 import type { StudyCard } from '@/types/studyCards';
 import { countLetters } from '@/utils/text';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 /** A longer answer is set in a smaller style. */
 const SHORT_ANSWER_MAX_LETTERS = 30;
@@ -55,9 +56,7 @@ export function FlipCard({
   const spokenBack = `${CARD_STRINGS.back}: ${card.back}`;
   const edgeStyle = [styles.edge, { backgroundColor: colors.progress }];
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(isRevealed ? spokenBack : spokenFront);
-  }, [isRevealed, spokenBack, spokenFront]);
+  useAnnouncement(isRevealed ? spokenBack : spokenFront);
 
   useEffect(() => {
     if (!isRevealed) scrollRef.current?.scrollTo({ y: 0, animated: false });

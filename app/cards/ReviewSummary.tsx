@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, FlatList, StyleSheet, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CardPreview } from '@/app/cards/CardPreview';
 import { formatDueDate } from '@/app/cards/labels';
@@ -14,6 +14,7 @@ import type { ColorName } from '@/constants/themes';
 import { useCardSummary } from '@/hooks/useStudyCards';
 import { useToday } from '@/hooks/useToday';
 import { type Grade, type GradedCard, GRADES } from '@/types/studyCards';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 const COUNT_COLORS: Record<Grade, ColorName> = {
   again: 'error',
@@ -30,9 +31,7 @@ export function ReviewSummary({
     gradedCards.filter(({ review }) => review.grade === grade);
   const missedCards = filterByGrade('again').map(({ card }) => card);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(CARD_STRINGS.reviewFinished);
-  }, []);
+  useAnnouncement(CARD_STRINGS.reviewFinished);
 
   const header = (
     <View style={styles.header}>

@@ -3,8 +3,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { ChoiceRow } from '@/components/ChoiceRow';
 import { Divider } from '@/components/Divider';
-import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { SPACING } from '@/constants/layout';
@@ -26,19 +26,12 @@ export function SourceArticleField({ articleId, onChange }: SourceArticleFieldPr
   }
 
   function renderOption(optionId: string | null, label: string): ReactElement {
-    const isSelected = optionId === articleId;
     return (
-      <ListRow
+      <ChoiceRow
         key={optionId}
         role="radio"
-        aria-checked={isSelected}
+        isChecked={optionId === articleId}
         label={label}
-        trailing={
-          <Icon
-            name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-            color={isSelected ? 'primary' : 'controlBorder'}
-          />
-        }
         onPress={() => {
           onChange(optionId);
           setIsPickerOpen(false);

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ROUTES } from '@/app/navigation/routes';
 import { Sheet } from '@/components/Sheet';
 import { ShortcutGrid } from '@/components/ShortcutGrid';
 import { MENU_ENTRIES } from '@/constants/menu';
@@ -9,8 +8,7 @@ import { FEATURE_NAMES } from '@/constants/strings/common';
 
 export function MenuSheet({ onClose }: { onClose: () => void }): ReactElement {
   const navigation = useNavigation();
-  const entries = MENU_ENTRIES.filter(({ route }) => ROUTES.some(({ name }) => name === route));
-  const shortcuts = entries.map(({ route, icon, label }) => ({
+  const shortcuts = MENU_ENTRIES.map(({ route, icon, label }) => ({
     icon,
     label,
     onPress: () => {

@@ -1,8 +1,7 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Android's double-tap timeout. */
-const DOUBLE_TAP_TIMEOUT_MS = 300;
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/utils/useActionLock';
 
 /**
  * Ignores touches just after mounting and after `layoutKey` changes, so that the second tap of a

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { ArticleFooter } from '@/app/reader/ArticleFooter';
@@ -7,11 +7,8 @@ import type { ArticleViewport } from '@/app/reader/ArticleViewport';
 import { useViewportState } from '@/app/reader/useViewportState';
 import { CONTENT_COLUMN } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
+import { useMountedCount } from '@/hooks/useMountedCount';
 import type { Article } from '@/types/content';
-
-// Each word is a native view, so paragraphs mount in batches that leave time for touches between.
-const BATCH_SIZE = 3;
-const BATCH_DELAY_MS = 32;
 
 interface ArticleContentProps {
   article: Article;
@@ -53,18 +50,10 @@ export function ArticleScrollView({
 }
 
 function ArticleContent({ article, viewport, renderParagraph }: ArticleContentProps): ReactElement {
-  const [mountedCount, setMountedCount] = useState(
-    () => viewport.getState().topParagraph + BATCH_SIZE,
-  );
+  const mountedCount = useMountedCount(article.bodyTa.length, viewport.getState().topParagraph);
   const isFullyMounted = mountedCount >= article.bodyTa.length;
 
   useLayoutEffect(() => () => viewport.resetLayout(), [viewport]);
-
-  useEffect(() => {
-    if (isFullyMounted) return;
-    const timer = setTimeout(() => setMountedCount(mountedCount + BATCH_SIZE), BATCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isFullyMounted, mountedCount]);
 
   return (
     <View style={CONTENT_COLUMN}>

@@ -12,6 +12,7 @@ import { COMMON_STRINGS, FEATURE_NAMES } from '@/constants/strings/common';
 import { TIMELINE_STRINGS } from '@/constants/strings/timeline';
 import { MILESTONES } from '@/content/milestones';
 import { groupByDecade } from '@/domain/timeline';
+import { useMountedCount } from '@/hooks/useMountedCount';
 import { useOpenLibrary } from '@/hooks/useOpenLibrary';
 
 const DECADES = groupByDecade(MILESTONES);
@@ -20,11 +21,11 @@ const DECADE_OPTIONS = DECADES.map(({ startYear }, index) => ({
   label: String(startYear),
 }));
 
-/** Every row is mounted, because a virtualized list cannot jump exactly to an unmeasured row. */
 export function TimelineScreen(): ReactElement {
   const openLibrary = useOpenLibrary();
   const { activeIndex, jumpToSection, setSectionHeight, scrollViewProps } = useSectionScroll();
   const [viewportHeight, setViewportHeight] = useState(0);
+  const mountedCount = useMountedCount(DECADES.length);
 
   return (
     <Screen title={FEATURE_NAMES.timeline}>
@@ -40,7 +41,7 @@ export function TimelineScreen(): ReactElement {
         onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
         contentContainerStyle={styles.content}
       >
-        {DECADES.map(({ startYear, milestones }, index) => {
+        {DECADES.slice(0, mountedCount).map(({ startYear, milestones }, index) => {
           const isLastDecade = index === DECADES.length - 1;
           return (
             <View

@@ -31,7 +31,10 @@ export const ABOUT_STRINGS = {
   licenceGroup: 'உரிமங்கள்',
   licences: {
     font: { title: 'எழுத்துரு உரிமம்', credit: 'Mukta Malar · SIL Open Font License 1.1' },
-    icons: { title: 'குறியீடுகளின் உரிமம்', credit: 'Ionicons · MIT License' },
+    icons: {
+      title: 'குறியீடுகளின் உரிமம்',
+      credit: 'Ionicons · Copyright (c) 2015-present Ionic · MIT License',
+    },
   },
   formatVersion: (version: string): string => `பதிப்பு ${version}`,
 };

@@ -12,7 +12,6 @@ export const NO_VOICE_STRINGS = {
   ],
   openSettings: 'பேச்சு அமைப்புகளைத் திற',
   openSettingsFailed: 'அமைப்புகளைத் திறக்க முடியவில்லை. கைப்பேசியின் அமைப்புகளுக்கு நேரடியாகச் செல்லுங்கள்.',
-  acknowledge: 'சரி',
 };
 
 export const LISTEN_STRINGS = {

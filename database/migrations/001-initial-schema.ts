@@ -82,6 +82,7 @@ CREATE TABLE studyCards (
   createdAt TEXT NOT NULL
 ) STRICT;
 CREATE INDEX studyCardsByDueDate ON studyCards (dueDate);
+CREATE INDEX studyCardsByCreation ON studyCards (createdAt DESC, id);
 
 CREATE TABLE cardReviews (
   id TEXT PRIMARY KEY,

@@ -1,4 +1,4 @@
-import { addToGroup, groupBy } from '@/domain/search/groups';
+import { addToGroup, groupBy } from '@/utils/groupBy';
 import type { Hit, Occurrence, SearchResult } from '@/domain/search/types';
 import type { TextRange } from '@/types/text';
 

@@ -1,4 +1,4 @@
-import { addToGroup, groupBy } from '@/domain/search/groups';
+import { addToGroup, groupBy } from '@/utils/groupBy';
 import { findLemmas } from '@/domain/search/lemmas';
 import { transcribeToken } from '@/domain/search/phonemes';
 import { createSoundKey } from '@/domain/search/sounds';

@@ -20,6 +20,7 @@ async function openTimeline(settings = {}) {
   await db.runCommand(updateSettings, settings);
   await renderApp({ db });
   await openMenuEntry('காலக்கோடு');
+  while (!screen.queryByText(MILESTONES.at(-1).captionTa)) await advanceTime(32);
   screen.getAllByTestId('decade').forEach((decade) => reportHeight(decade, DECADE_HEIGHT));
 }
 

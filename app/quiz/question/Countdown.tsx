@@ -1,11 +1,11 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { type ReactElement } from 'react';
 
 import { formatDuration } from '@/app/quiz/formatting';
 import { HeaderPill } from '@/components/HeaderPill';
 import { QUIZ_STRINGS } from '@/constants/strings/quiz';
 import { getRemainingSeconds } from '@/domain/quiz';
 import { useElapsedSeconds } from '@/hooks/useElapsedSeconds';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 const WARNING_SECONDS = 15;
 
@@ -14,9 +14,7 @@ export function Countdown({ startedAt }: { startedAt: string }): ReactElement {
   const label = QUIZ_STRINGS.formatRemainingTime(remainingSeconds);
   const isUrgent = remainingSeconds <= WARNING_SECONDS;
 
-  useEffect(() => {
-    if (remainingSeconds === WARNING_SECONDS) AccessibilityInfo.announceForAccessibility(label);
-  }, [remainingSeconds, label]);
+  useAnnouncement(remainingSeconds === WARNING_SECONDS ? label : undefined);
 
   return (
     <HeaderPill

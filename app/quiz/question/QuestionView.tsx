@@ -1,6 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import {
-  AccessibilityInfo,
   type LayoutChangeEvent,
   type ScrollView,
   StyleSheet,
@@ -21,6 +20,7 @@ import { SPACING } from '@/constants/layout';
 import { QUIZ_STRINGS } from '@/constants/strings/quiz';
 import { useTheme } from '@/context/ThemeContext';
 import { type QuizItem, UNANSWERED } from '@/types/quiz';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 /** Below this window height, divided by the text scale, fixed feedback would hide the options. */
 const MIN_FIXED_FEEDBACK_HEIGHT = 600;
@@ -51,7 +51,7 @@ export function QuestionView({
   const isAnswered = item.answer !== UNANSWERED;
   const isLastQuestion = questionIndex === items.length - 1;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(promptTa), [promptTa]);
+  useAnnouncement(promptTa);
 
   function scrollToFeedback({ nativeEvent }: LayoutChangeEvent): void {
     const y = nativeEvent.layout.y - SPACING.md;
@@ -66,7 +66,7 @@ export function QuestionView({
         headerActions={timer}
       >
         {/* tabIndex lets a keyboard scroll once the options are disabled. */}
-        <ScreenScrollView key={questionIndex} ref={scrollRef} tabIndex={0}>
+        <ScreenScrollView key={questionIndex} ref={scrollRef}>
           <ProgressSegments items={items} currentIndex={questionIndex} />
           <AppText role="heading" variant="heading" style={styles.prompt}>
             {promptTa}

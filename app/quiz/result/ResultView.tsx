@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DoubleTapGuard } from '@/app/quiz/DoubleTapGuard';
 import { IconHeading } from '@/app/quiz/IconHeading';
@@ -18,6 +18,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { isAnswerCorrect } from '@/domain/quiz';
 import { useAddQuestionCards } from '@/hooks/useStudyCards';
 import { type QuizItem, type ResultSummary, UNANSWERED } from '@/types/quiz';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 interface ResultViewProps {
   title: string;
@@ -33,9 +34,7 @@ export function ResultView({ title, summary, items, onDone }: ResultViewProps): 
   const { score, questionCount } = summary;
   const missedItems = items.filter((item) => !isAnswerCorrect(item));
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(QUIZ_STRINGS.formatScore(score, questionCount));
-  }, [score, questionCount]);
+  useAnnouncement(QUIZ_STRINGS.formatScore(score, questionCount));
 
   const addCardsButton = missedItems.length > 0 && !areCardsAdded && (
     <Button

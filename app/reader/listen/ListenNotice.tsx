@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { ListenStatus } from '@/app/reader/listen/ListenPlayer';
 import { AppText } from '@/components/AppText';
@@ -9,6 +9,7 @@ import { LISTEN_STRINGS } from '@/constants/strings/speech';
 import type { ColorName } from '@/constants/themes';
 import { MAX_BAR_TEXT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 const HINT_DURATION_MS = 8000;
 
@@ -53,9 +54,7 @@ export function ListenNotice({ status }: { status: ListenStatus }): ReactElement
     return () => clearTimeout(timer);
   }, []);
 
-  useEffect(() => {
-    if (statusNotice) AccessibilityInfo.announceForAccessibility(statusNotice.message);
-  }, [statusNotice]);
+  useAnnouncement(statusNotice?.message);
 
   if (!statusNotice && !isHintVisible) return null;
   const { icon, message, background, foreground } = statusNotice ?? SILENT_MODE_HINT;

@@ -1,5 +1,5 @@
-import { type Dispatch, type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { type Dispatch, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionTiles } from '@/app/reader/selection/ActionTiles';
@@ -23,6 +23,7 @@ import type { Annotations } from '@/types/annotations';
 import type { Article } from '@/types/content';
 import type { TextRange } from '@/types/text';
 import { splitWords } from '@/utils/text';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 interface SelectionPanelProps {
   article: Article;
@@ -46,9 +47,7 @@ export function SelectionPanel({
   const clearSelection = (): void => dispatch({ type: 'clear' });
   const actions = useSelectionActions(article, annotations, selection, clearSelection);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(READER_STRINGS.formatSelectedText(selectedText));
-  }, [selectedText]);
+  useAnnouncement(READER_STRINGS.formatSelectedText(selectedText));
 
   function changeRange(newRange: TextRange): void {
     dispatch({ type: 'select', paragraphIndex, range: newRange });

@@ -16,7 +16,7 @@ export function LicenceScreen({ route }: RouteProps<'Licence'>): ReactElement {
   const { title, credit } = ABOUT_STRINGS.licences[licenceId];
   return (
     <Screen title={title}>
-      <ScreenScrollView tabIndex={0}>
+      <ScreenScrollView>
         <SettingsGroup title={credit}>
           <View style={styles.paragraphs}>
             {LICENCE_TEXTS[licenceId].map((paragraph) => (

@@ -11,10 +11,11 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { SPACING } from '@/constants/layout';
 import { VOICE_STRINGS } from '@/constants/strings/settings';
 import { useSettings } from '@/context/SettingsContext';
+import { SPEECH_RATES } from '@/domain/speech';
 import { useUpdateSettings } from '@/hooks/useStoredSettings';
 import type { TamilVoice } from '@/types/speech';
 
-const RATE_OPTIONS = [0.75, 1, 1.25, 1.5].map((value) => ({ value, label: `${value}×` }));
+const RATE_OPTIONS = SPEECH_RATES.map((value) => ({ value, label: `${value}×` }));
 
 interface VoiceControlsProps {
   voices: readonly TamilVoice[];

@@ -1,4 +1,0 @@
-import { ReportsScreen } from '@/app/reports/ReportsScreen';
-import type { RouteDefinition } from '@/types/navigation';
-
-export const REPORT_ROUTES: RouteDefinition[] = [{ name: 'Reports', component: ReportsScreen }];

@@ -1,1 +1,0 @@
-export type BackupRouteParams = { Backup: undefined; Restore: undefined };

@@ -1,1 +1,0 @@
-export type QuoteRouteParams = { Quotes: undefined; CardStudio: { quoteId: string } };

@@ -1,7 +1,0 @@
-export type SettingsRouteParams = {
-  Settings: undefined;
-  VoiceSettings: undefined;
-  About: undefined;
-  Sources: undefined;
-  Licence: { licenceId: 'font' | 'icons' };
-};
