@@ -16,6 +16,8 @@ import { toDateKey } from '@/utils/date';
 /** expo-sqlite truncates a string at NUL on iOS, and UTF-8 cannot encode a lone surrogate. */
 const UNSTORABLE_CHARACTER = /[\0\u{d800}-\u{dfff}]/u;
 
+const UTC_WITH_MILLISECONDS = /\.\d{3}Z$/;
+
 /** Rewrites `2027-07-15 10:00:00+0530` as `2027-07-15T10:00:00+05:30`. */
 function normalizeSeparators(dateTime: string): string {
   return dateTime.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
@@ -29,7 +31,7 @@ export const instantSchema = z
   .string()
   .overwrite(normalizeSeparators)
   .check(z.iso.datetime({ offset: true }))
-  .transform((text) => new Date(text).toISOString())
+  .transform((text) => (UTC_WITH_MILLISECONDS.test(text) ? text : new Date(text).toISOString()))
   .refine((text) => text >= '0001' && text < '9999');
 
 /** `reanchorAnnotations` derives an empty excerpt from the row's position. */

@@ -28,7 +28,7 @@ export function addHighlight(
       excerpt: text.slice(start, end),
       createdAt: now.toISOString(),
     };
-    const stored = await listAnnotationRows(transaction, [articleId]);
+    const stored = await listAnnotationRows(transaction, [articleId], paragraph);
     const updated = insertHighlight(stored, highlight, getParagraphs(articleId));
     await saveAnnotationChanges(transaction, stored, updated);
     return highlight;

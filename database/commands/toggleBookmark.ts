@@ -11,7 +11,7 @@ export function toggleBookmark(
   { articleId, paragraph }: ParagraphReference,
 ): Promise<{ isBookmarked: boolean }> {
   return database.runTransaction(async (transaction) => {
-    const { bookmarks } = await listAnnotations(transaction, [articleId]);
+    const { bookmarks } = await listAnnotations(transaction, [articleId], paragraph);
     const existing = selectParagraphBookmarks(bookmarks, paragraph, getParagraphs(articleId));
     if (existing.length > 0) {
       await deleteRows(transaction, 'bookmarks', existing);

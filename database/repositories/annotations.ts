@@ -13,16 +13,18 @@ import type { Transaction } from '@/types/database';
 
 const NO_ROWS: AnnotationRows = { bookmarks: [], highlights: [], notes: [], collectionItems: [] };
 
-/** Returns the annotations of `articleIds`, oldest first. */
+/** Returns the annotations of `articleIds`, oldest first. `paragraph` narrows them to one index. */
 export async function listAnnotations(
   transaction: Transaction,
   articleIds: readonly string[],
+  paragraph?: number,
 ): Promise<Annotations> {
   const selectRows = <Row>(table: keyof Annotations): Promise<Row[]> =>
     transaction.getAllAsync(
       `SELECT * FROM ${table} WHERE articleId IN (SELECT value FROM json_each(?))
+         AND paragraph BETWEEN ? AND ?
        ORDER BY createdAt, id`,
-      [JSON.stringify(articleIds)],
+      [JSON.stringify(articleIds), paragraph ?? 0, paragraph ?? Number.MAX_SAFE_INTEGER],
     );
   return {
     bookmarks: await selectRows('bookmarks'),
@@ -31,12 +33,13 @@ export async function listAnnotations(
   };
 }
 
-/** Returns the annotations of `articleIds` and the collection items of their highlights. */
+/** Returns the result of `listAnnotations` and the collection items of its highlights. */
 export async function listAnnotationRows(
   transaction: Transaction,
   articleIds: readonly string[],
+  paragraph?: number,
 ): Promise<AnnotationRows> {
-  const annotations = await listAnnotations(transaction, articleIds);
+  const annotations = await listAnnotations(transaction, articleIds, paragraph);
   const highlightIds = annotations.highlights.map((highlight) => highlight.id);
   return { ...annotations, collectionItems: await listHighlightItems(transaction, highlightIds) };
 }
