@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
   header: { gap: SPACING.md, padding: SPACING.md },
   horizontal: { flexDirection: 'row', alignItems: 'center' },
   cover: { height: 120, borderRadius: RADII.control },
-  smallCover: { width: 116, height: 76 },
+  smallCover: { width: '36%', maxWidth: 116, height: 76 },
   headerText: { flex: 1 },
 });

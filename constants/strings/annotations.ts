@@ -3,7 +3,7 @@ import { formatCount } from '@/constants/strings/common';
 export const ANNOTATION_STRINGS = {
   kindFilter: 'வகை',
   kindNames: { all: 'எல்லாம்', bookmark: 'அடையாளம்', highlight: 'வண்ணம்', note: 'குறிப்பு' },
-  search: 'குறிப்புகளில் தேடுங்கள்',
+  search: 'குறிப்புகளில் தேடுக',
   filterByArticle: 'கட்டுரை வாரியாகப் பார்',
   allArticles: 'எல்லாக் கட்டுரைகளும்',
   clearArticleFilter: 'எல்லாக் கட்டுரைகளையும் காட்டு',

@@ -10,7 +10,7 @@ export const CARD_STRINGS = {
   startReview: 'பயிற்சியைத் தொடங்கு',
   nothingDue: 'இன்றைக்கு எதுவும் மீதமில்லை',
   allCards: 'எல்லா அட்டைகளும்',
-  search: 'அட்டைகளில் தேடு',
+  search: 'அட்டைகளில் தேடுக',
   noResultsTitle: 'அட்டை எதுவும் கிடைக்கவில்லை',
   noResultsMessage: 'வேறு சொல்லைக் கொண்டு தேடிப் பாருங்கள்.',
   today: 'இன்று',

@@ -17,7 +17,7 @@ test('annotations: list and filters', async ({ app, page }) => {
   await app.press('குறிப்பு', 'radio');
   await app.capture('annotations-filtered');
 
-  await page.getByRole('searchbox', { name: 'குறிப்புகளில் தேடுங்கள்' }).fill('கப்பல்');
+  await page.getByRole('searchbox', { name: 'குறிப்புகளில் தேடுக' }).fill('கப்பல்');
   await app.capture('annotations-no-results');
 });
 

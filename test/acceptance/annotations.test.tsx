@@ -133,14 +133,14 @@ describe('filtering', () => {
   test('by text finds a highlight through its note', async () => {
     await openAnnotations(ROWS);
 
-    await typeText('குறிப்புகளில் தேடுங்கள்', 'TEST');
+    await typeText('குறிப்புகளில் தேடுக', 'TEST');
 
     expect(getListedKinds()).toEqual(['வண்ணம்']);
   });
 
   test('with no result offers to show everything', async () => {
     await openAnnotations(ROWS);
-    await typeText('குறிப்புகளில் தேடுங்கள்', 'கப்பல்');
+    await typeText('குறிப்புகளில் தேடுக', 'கப்பல்');
 
     await press('எல்லாவற்றையும் காட்டு');
 

@@ -109,7 +109,7 @@ test('on a fresh install the Backup screen says that only settings would be save
 });
 
 test.each([
-  ['an invalid row', { reviewedAt: 'yesterday' }, /“அட்டைப் பயிற்சிகள்” பகுதியில் பிழை/],
+  ['an invalid row', { reviewedAt: 'yesterday' }, /‘அட்டைப் பயிற்சிகள்’ பகுதியில் பிழை/],
   ['more than 50 MB', { cardId: 'x'.repeat(BACKUP_MAX_BYTES) }, /50.எம்\.பி\. வரம்பைத் தாண்டுகிறது/],
 ])(
   'data with %s gives an error instead of a file that restore would reject',

@@ -183,7 +183,7 @@ describe('the list', () => {
   test('has a no-results state for a search', async () => {
     await openCards(buildCards(8));
 
-    await typeText('அட்டைகளில் தேடு', 'அணை');
+    await typeText('அட்டைகளில் தேடுக', 'அணை');
 
     expect(screen.getByText('அட்டை எதுவும் கிடைக்கவில்லை')).toBeOnTheScreen();
   });

@@ -51,7 +51,7 @@ describe('with no Tamil voice', () => {
   test('iOS gives written steps instead of a link', async () => {
     await pressListen({ voices: [], platform: 'ios' });
 
-    expect(screen.getByText(/அணுகல்தன்மையைத் திறங்கள்/)).toBeOnTheScreen();
+    expect(screen.getByText(/அணுகல்தன்மைப் பகுதிக்குச் செல்லுங்கள்/)).toBeOnTheScreen();
     expect(screen.queryByText(OPEN_SETTINGS_LABEL)).toBeNull();
   });
 

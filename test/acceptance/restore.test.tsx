@@ -43,7 +43,7 @@ describe('picking a file', () => {
     ['malformed UTF-8', Uint8Array.of(0x22, 0xe0, 0xae, 0x22), /கோப்பைப் படிக்க முடியவில்லை/],
     ['another format', encodeJson({}), /காப்புப் பிரதி அல்ல/],
     ['a newer schema', encodeJson({ ...buildBackup(), schema: 2 }), /செயலியைப் புதுப்பியுங்கள்/],
-    ['an invalid row', encodeJson(buildBackupWithRow('notes', { text: '' })), /“குறிப்புகள்” பகுதி/],
+    ['an invalid row', encodeJson(buildBackupWithRow('notes', { text: '' })), /‘குறிப்புகள்’ பகுதி/],
     ['an invalid date', encodeJson({ ...buildBackup(), exportedAt: '' }), /நாளிலோ பதிப்பு எண்ணிலோ/],
   ])('a file with %s gets its own message', async (_name, bytes, message) => {
     await openSummary({ bytes });
