@@ -8,15 +8,14 @@ import { DEFAULT_SETTINGS } from '@/types/settings';
 export async function openStudio({ page }: AppDriver, textTa: string) {
   const listItem = page.getByRole('article').filter({ hasText: textTa });
   // The list mounts only the quotes near its scroll position.
-  await expect(async () => {
-    if ((await listItem.count()) === 0) {
-      await page
-        .getByRole('article')
-        .last()
-        .evaluate((element) => element.scrollIntoView());
-    }
-    await listItem.getByLabel('பட அட்டை செய்').dispatchEvent('click', {}, { timeout: 1000 });
-  }).toPass({ timeout: 30_000 });
+  await page.getByRole('article').first().waitFor();
+  while ((await listItem.count()) === 0) {
+    await page
+      .getByRole('article')
+      .last()
+      .evaluate((element) => element.scrollIntoView());
+  }
+  await listItem.getByLabel('பட அட்டை செய்').dispatchEvent('click');
 }
 
 /** Restores a backup whose only saved quote has the fields of `quote`, and opens Quotes. */

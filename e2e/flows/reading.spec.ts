@@ -1,4 +1,4 @@
-import { expect, test } from '../fixtures';
+import { expect, test } from '@/e2e/fixtures';
 
 /** Returns the distance in px from the top of the Reader's scroll view to the paragraph. */
 async function getParagraphOffset(page, paragraphIndex) {

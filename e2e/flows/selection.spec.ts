@@ -1,6 +1,6 @@
-import article from '../../content/articles/midday-meals.json';
-import { expect, test } from '../fixtures';
-import { dragByTouch, getWord, longPressAndDrag } from '../touch';
+import article from '@/content/articles/midday-meals.json';
+import { expect, test } from '@/e2e/fixtures';
+import { dragByTouch, getWord, longPressAndDrag } from '@/e2e/touch';
 
 const PARAGRAPH = 2;
 const WORDS = article.bodyTa[PARAGRAPH].split(' ');
@@ -50,8 +50,8 @@ test('tapping another word extends the selection', async ({ app, page }) => {
   expect(await copySelection(app)).toBe(WORDS.slice(1, 13).join(' '));
 });
 
-test('a swipe scrolls and selects nothing', async ({ page }) => {
-  await dragByTouch(getWord(page, PARAGRAPH, 20), getWord(page, PARAGRAPH, 0));
+test('an upward swipe scrolls and selects nothing', async ({ page }) => {
+  await dragByTouch(getWord(page, PARAGRAPH + 1, 0), getWord(page, PARAGRAPH, 0));
 
   await expect(getWord(page, PARAGRAPH, 0)).not.toBeInViewport();
   await expect(page.getByTestId('selection-panel')).toBeHidden();
