@@ -1,5 +1,5 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -17,8 +17,12 @@ import { ToastProvider } from '@/context/ToastContext';
 import type { Services } from '@/services/services';
 import { DEFAULT_SETTINGS } from '@/types/settings';
 
-export function App({ services }: { services: Services }): ReactElement | null {
-  const [queryClient] = useState(() => new QueryClient());
+interface AppProps {
+  services: Services;
+  queryClient: QueryClient;
+}
+
+export function App({ services, queryClient }: AppProps): ReactElement | null {
   const areFontsSettled = useBundledFonts();
   if (!areFontsSettled) return null;
 

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useServices } from '@/context/ServicesContext';
+import { useToast } from '@/context/ToastContext';
 import { createCommandContext } from '@/database/commandContext';
 import { reconcileStoredData } from '@/database/commands/reconcileStoredData';
 import { openDatabase, type OpenResult } from '@/database/openDatabase';
-import { COMMON_STRINGS } from '@/constants/strings/common';
-import { useToast } from '@/context/ToastContext';
 
 interface DatabaseStartup {
   /** Undefined until the first attempt ends. */
@@ -36,6 +36,7 @@ export function useDatabaseStartup(): DatabaseStartup {
     queryFn: startDatabase,
     networkMode: 'always',
     staleTime: 'static',
+    gcTime: Infinity,
   });
   return { result: data, isOpening: isFetching, retry: () => refetch({ cancelRefetch: false }) };
 }

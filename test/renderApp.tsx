@@ -1,3 +1,4 @@
+import { QueryClient } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
@@ -16,7 +17,7 @@ interface RenderOptions {
 export async function renderApp(options: RenderOptions = {}) {
   const db = options.db ?? (await createTestDatabase());
   const services = { ...createTestServices(db), ...options.services };
-  render(<App services={services} />);
+  render(<App services={services} queryClient={new QueryClient()} />);
   await flushUpdates();
   return { db, services };
 }
