@@ -16,6 +16,8 @@ export function AppTextInput({
 }: AppTextInputProps): ReactElement {
   const { colors, isDark, textScale } = useTheme();
   const fontStyle = getFontStyle('label', Math.min(textScale, maxScale), 'regular');
+  // With a line height, a single-line iOS field draws its text off centre and wraps it out of view.
+  const lineHeight = inputProps.multiline ? fontStyle.lineHeight : undefined;
   return (
     <TextInput
       allowFontScaling={false}
@@ -24,7 +26,7 @@ export function AppTextInput({
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       {...inputProps}
-      style={[fontStyle, { color: colors.text }, style]}
+      style={[fontStyle, { lineHeight, color: colors.text }, style]}
     />
   );
 }

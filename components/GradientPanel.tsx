@@ -8,6 +8,8 @@ import { useTheme } from '@/context/ThemeContext';
 const DOT_SPACING = 16;
 const DOT_COLUMN_COUNT = 11;
 const MAX_DOT_OPACITY = 0.16;
+/** Exceeds any panel. react-native-svg resolves a percentage once, and not again after a resize. */
+const DOT_COLUMN_HEIGHT = 2000;
 
 /** The emerald gradient with a kolam dot grid that fades in towards the right edge. */
 export function GradientPanel({
@@ -29,7 +31,7 @@ export function GradientPanel({
               x1={(index + 0.5) * DOT_SPACING}
               x2={(index + 0.5) * DOT_SPACING}
               y1={DOT_SPACING / 2}
-              y2="100%"
+              y2={DOT_COLUMN_HEIGHT}
               stroke={colors.headerPattern}
               strokeOpacity={(MAX_DOT_OPACITY * (index + 1)) / DOT_COLUMN_COUNT}
               strokeWidth={3.5}

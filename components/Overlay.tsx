@@ -36,7 +36,12 @@ export function Overlay({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.root} onAccessibilityEscape={onClose}>
+      <GestureHandlerRootView
+        // View flattening would remove the view that receives VoiceOver's escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={styles.root}
+      >
         <Pressable
           aria-hidden
           accessible={false}

@@ -26,6 +26,8 @@ export function Screen({
     // An edge-to-edge Android window is not resized by the keyboard, so both platforms need padding.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, which the content already leaves empty.
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <ScreenHeader title={title} isModal={isModal}>

@@ -10,7 +10,7 @@ export function ScreenScrollView({
 }: ComponentPropsWithRef<typeof ScrollView>): ReactElement {
   return (
     <ScrollView
-      // Lets a hardware keyboard scroll content that has no control of its own.
+      // A native scroll view takes keyboard focus by default; a browser's needs a tab index.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[SCREEN_CONTENT, contentContainerStyle]}
