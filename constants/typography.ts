@@ -31,7 +31,7 @@ const TEXT_VARIANTS = {
 } satisfies Record<string, TextVariantSpec>;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-export interface FontStyle {
+interface FontStyle {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;

@@ -9,7 +9,7 @@ import type { AppearanceSettings } from '@/types/settings';
 /** Below this window width, divided by the text scale, Tamil labels no longer fit side by side. */
 const MIN_ROW_LAYOUT_WIDTH = 290;
 
-export interface ActiveTheme extends Theme {
+interface ActiveTheme extends Theme {
   /** The app's font scale multiplied by the system's, capped. 1 is 100 %. */
   textScale: number;
   /** Whether rows must become columns for their text to fit. */

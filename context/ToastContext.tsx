@@ -6,7 +6,7 @@ import { createRequiredContext } from '@/context/createRequiredContext';
 /** Also the period during which a deletion can be undone. */
 const TOAST_DURATION_MS = 5000;
 
-export interface Toast {
+interface Toast {
   message: string;
   isError?: boolean;
   action?: { label: string; onPress: () => void };

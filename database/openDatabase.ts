@@ -4,7 +4,7 @@ import { MIGRATIONS } from '@/database/migrations';
 import { selectNumber } from '@/database/statements';
 import type { Database, SqlConnection } from '@/types/database';
 
-export type OpenErrorCode = 'open-failed' | 'newer-schema';
+type OpenErrorCode = 'open-failed' | 'newer-schema';
 export type OpenResult = { ok: true; database: Database } | { ok: false; errorCode: OpenErrorCode };
 
 /** Opens and migrates the database. A failure closes the connection and deletes nothing. */

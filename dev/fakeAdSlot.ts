@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 
 import type { AdSlot } from '@/services/adSlot';
 
-export interface FakeAdSlot extends AdSlot {
+interface FakeAdSlot extends AdSlot {
   /** False simulates an offline, slow or refusing ad server. */
   isAvailable: boolean;
 }

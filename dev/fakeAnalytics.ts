@@ -1,6 +1,6 @@
 import type { Analytics } from '@/services/analytics';
 
-export interface FakeAnalytics extends Analytics {
+interface FakeAnalytics extends Analytics {
   events: { event: string; props: object }[];
 }
 

@@ -1,9 +1,8 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { FlatList, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { CategoryCard } from '@/app/library/CategoryCard';
 import { SearchResults } from '@/app/library/SearchResults';
-import { useSearchQuery } from '@/app/library/useSearchQuery';
 import { AppText } from '@/components/AppText';
 import { HeroHeader, HeroStatusBar } from '@/components/HeroHeader';
 import { LoadingIndicator } from '@/components/LoadingIndicator';
@@ -15,11 +14,13 @@ import { MAX_BAR_TEXT_SCALE } from '@/constants/typography';
 import { ARTICLES, findArticle } from '@/content/articles';
 import { CATEGORIES } from '@/content/categories';
 import { loadSearchIndex } from '@/hooks/useArticleSearch';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useReadingProgressRows } from '@/hooks/useReadingProgress';
 
 export function LibraryScreen(): ReactElement {
   const progressRows = useReadingProgressRows();
-  const [query, setQuery] = useSearchQuery();
+  const [query, setQuery] = useState('');
+  useBackHandler(query !== '', () => setQuery(''));
   // The field shows each keystroke before the results render.
   const deferredQuery = useDeferredValue(query.trim());
   if (!progressRows) return <LoadingIndicator />;

@@ -39,11 +39,8 @@ function findSplitHits(vocabulary: Vocabulary, { text, soundKey }: Term): Hit[] 
   }
   const headKeys = new Set(findBySoundPrefix(vocabulary, soundKey.slice(0, 2)).map(getSoundKey));
   const hits: Hit[] = [];
-  for (
-    let index = MIN_SPLIT_PART_LENGTH;
-    index <= text.length - MIN_SPLIT_PART_LENGTH;
-    index += 1
-  ) {
+  const lastSplitIndex = text.length - MIN_SPLIT_PART_LENGTH;
+  for (let index = MIN_SPLIT_PART_LENGTH; index <= lastSplitIndex; index += 1) {
     const head = createTerm(text.slice(0, index));
     if (headKeys.has(head.soundKey)) {
       hits.push(...findPhraseHits(vocabulary, [head, createTerm(text.slice(index))]));

@@ -1,6 +1,6 @@
-import { addToGroup, groupBy } from '@/utils/groupBy';
 import type { Hit, Occurrence, SearchResult } from '@/domain/search/types';
 import type { TextRange } from '@/types/text';
+import { addToGroup, groupBy } from '@/utils/groupBy';
 
 /** Criteria in descending order of importance. A larger value ranks higher. */
 type Score = readonly number[];

@@ -1,7 +1,7 @@
 import type { TextRange } from '@/types/text';
 import { splitWords } from '@/utils/text';
 
-export interface Snippet {
+interface Snippet {
   text: string;
   /** The matched words, as offsets into `text`. */
   ranges: TextRange[];

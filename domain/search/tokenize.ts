@@ -1,6 +1,6 @@
 import type { TextRange } from '@/types/text';
 
-export interface Token extends TextRange {
+interface Token extends TextRange {
   text: string;
 }
 

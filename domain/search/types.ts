@@ -57,7 +57,7 @@ export interface Word {
   lemmaSoundKeys?: string[];
 }
 
-export interface MatchQuality {
+interface MatchQuality {
   /** 0 for an exact spelling. Grows as the match becomes less likely to be what was meant. */
   distance: number;
   /** False for another inflection, a compound or a completion of the term. */

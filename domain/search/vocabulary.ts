@@ -1,9 +1,9 @@
-import { addToGroup, groupBy } from '@/utils/groupBy';
 import { findLemmas } from '@/domain/search/lemmas';
 import { transcribeToken } from '@/domain/search/phonemes';
 import { createSoundKey } from '@/domain/search/sounds';
 import { normalizeToken, tokenizeText } from '@/domain/search/tokenize';
 import type { Occurrence, SearchableArticle, Word } from '@/domain/search/types';
+import { addToGroup, groupBy } from '@/utils/groupBy';
 
 type WordGroups = ReadonlyMap<string, readonly Word[]>;
 
