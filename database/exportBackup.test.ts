@@ -1,4 +1,5 @@
 import { SUBJECT } from '@/content/subject';
+import { saveCollection } from '@/database/commands/saveCollection';
 import {
   buildBackup,
   createSampleDatabase,
@@ -63,4 +64,15 @@ test('a write that starts during an export is not in the file', async () => {
   ]);
 
   expect(decodeJson(bytes).tables.notes).toEqual(storedNotes);
+});
+
+test('collection names that differ only in a pasted NUL do not block the export', async () => {
+  const db = await createTestDatabase();
+  await db.runCommand(saveCollection, { name: 'உரை' });
+  await db.runCommand(saveCollection, { name: 'உரை \0' });
+  await db.runCommand(saveCollection, { name: 'உரை \ufffd' });
+
+  const { collections } = decodeJson(await exportBytes(db)).tables;
+
+  expect(collections.map(({ name }) => name)).toEqual(['உரை', 'உரை \ufffd']);
 });

@@ -36,7 +36,7 @@ test.each([
   ['highlights', { start: 5, end: 5 }],
   ['highlights', { colour: 'red' }],
   ['notes', { text: ' ' }],
-  ['notes', { text: 'க\ud83d' }],
+  ['notes', { excerpt: 'க\ud83d' }],
   ['collections', { name: 'க'.repeat(41) }],
   ['collectionItems', { kind: 'note' }],
   ['studyCards', { box: 7 }],
@@ -100,6 +100,9 @@ test('a length limit counts grapheme clusters', () => {
   expect(parseFirstRow('notes', { text }).text).toBe(text);
 });
 
-test('a NUL in typed text becomes U+FFFD, so the text after it is stored', () => {
-  expect(parseFirstRow('notes', { text: 'அ\0ஆ' }).text).toBe('அ\ufffdஆ');
+test.each([
+  ['a NUL', 'அ\0ஆ', 'அ\ufffdஆ'],
+  ['a lone surrogate', 'அ\ud83dஆ😀', 'அ\ufffdஆ😀'],
+])('%s in typed text becomes U+FFFD, so the text after it is stored', (_name, text, expected) => {
+  expect(parseFirstRow('notes', { text }).text).toBe(expected);
 });

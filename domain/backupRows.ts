@@ -5,16 +5,13 @@ import { bookmarkSchema, highlightSchema, noteSchema } from '@/types/annotations
 import type { BackupTableName, BackupTables } from '@/types/backup';
 import { earnedBadgeSchema } from '@/types/badges';
 import { collectionItemSchema, collectionSchema } from '@/types/collections';
-import { dateKeySchema } from '@/types/fields';
+import { dateKeySchema, isStorableText } from '@/types/fields';
 import { quizAttemptSchema } from '@/types/quiz';
 import { savedQuoteSchema, shareCardSchema } from '@/types/quotes';
 import { readingProgressSchema, readingSessionSchema } from '@/types/reading';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/types/settings';
 import { cardReviewSchema, studyCardSchema } from '@/types/studyCards';
 import { toDateKey } from '@/utils/date';
-
-/** expo-sqlite truncates a string at NUL on iOS, and UTF-8 cannot encode a lone surrogate. */
-const UNSTORABLE_CHARACTER = /[\0\u{d800}-\u{dfff}]/u;
 
 const UTC_WITH_MILLISECONDS = /\.\d{3}Z$/;
 
@@ -37,14 +34,6 @@ export const instantSchema = z
 /** `reanchorAnnotations` derives an empty excerpt from the row's position. */
 const anchorFields = { excerpt: z.string().default(''), createdAt: instantSchema };
 
-/** Android stores a pasted NUL, and rejecting it would block every later export. */
-function allowPastedNul(textSchema: z.ZodString): z.ZodType<string> {
-  return z
-    .string()
-    .overwrite((text) => text.replaceAll('\0', '\ufffd'))
-    .pipe(textSchema);
-}
-
 const ROW_SCHEMAS: { [Table in BackupTableName]: z.ZodType<BackupTables[Table][number]> } = {
   readingProgress: readingProgressSchema.extend({
     completedAt: instantSchema.nullable(),
@@ -63,19 +52,10 @@ const ROW_SCHEMAS: { [Table in BackupTableName]: z.ZodType<BackupTables[Table][n
     })),
   bookmarks: bookmarkSchema.extend(anchorFields),
   highlights: highlightSchema.extend(anchorFields).refine(({ start, end }) => end > start),
-  notes: noteSchema.extend({
-    ...anchorFields,
-    text: allowPastedNul(noteSchema.shape.text),
-    updatedAt: instantSchema,
-  }),
-  collections: collectionSchema.extend({
-    name: allowPastedNul(collectionSchema.shape.name),
-    createdAt: instantSchema,
-  }),
+  notes: noteSchema.extend({ ...anchorFields, updatedAt: instantSchema }),
+  collections: collectionSchema.extend({ createdAt: instantSchema }),
   collectionItems: collectionItemSchema,
   studyCards: studyCardSchema.extend({
-    front: allowPastedNul(studyCardSchema.shape.front),
-    back: allowPastedNul(studyCardSchema.shape.back),
     lastReviewed: instantSchema.nullable(),
     createdAt: instantSchema,
   }),
@@ -120,7 +100,5 @@ export function parseRows(table: BackupTableName, input: unknown): object[] | nu
 }
 
 function hasUnstorableText(row: object): boolean {
-  return Object.values(row).some(
-    (value) => typeof value === 'string' && UNSTORABLE_CHARACTER.test(value),
-  );
+  return Object.values(row).some((value) => typeof value === 'string' && !isStorableText(value));
 }
