@@ -14,11 +14,8 @@ const REVIEWS_BY_DATE_SQL = `
   SELECT localDate AS date, COUNT(*) AS total FROM cardReviews
   WHERE localDate BETWEEN ? AND ? GROUP BY localDate`;
 
-// SQLite takes the unaggregated bestQuestionCount from the row that holds MAX(score).
 const QUIZZES_BY_DATE_SQL = `
-  SELECT date, mode, COUNT(*) AS attemptCount,
-    SUM(score) AS correctCount, SUM(json_array_length(questionIds)) AS questionCount,
-    MAX(score) AS bestScore, json_array_length(questionIds) AS bestQuestionCount
+  SELECT date, mode, COUNT(*) AS attemptCount, SUM(score) AS correctCount, MAX(score) AS bestScore
   FROM quizAttempts WHERE date BETWEEN ? AND ? GROUP BY date, mode`;
 
 const COMPLETIONS_SQL = `

@@ -1,4 +1,5 @@
 import { isDateInRange } from '@/domain/dateRange';
+import { QUESTION_COUNTS } from '@/domain/quiz';
 import type { Article, Badge } from '@/types/content';
 import type { DateKey } from '@/types/date';
 import type { QuizMode } from '@/types/quiz';
@@ -56,23 +57,23 @@ export function buildReport(range: DateRange, rows: ReportRows, content: ReportC
   };
 }
 
+export function countQuestions({ mode, attemptCount }: QuizTotals): number {
+  return attemptCount * QUESTION_COUNTS[mode];
+}
+
 /** Returns correct answers as a percentage, rounded down so that 100 means no mistake. */
 export function getQuizPercent(totals: readonly QuizTotals[]): number {
-  const questionCount = sum(totals.map((entry) => entry.questionCount));
+  const questionCount = sum(totals.map(countQuestions));
   const correctCount = sum(totals.map((entry) => entry.correctCount));
   return questionCount === 0 ? 0 : Math.floor((100 * correctCount) / questionCount);
 }
 
 function addQuizTotals(first: QuizTotals, second: QuizTotals): QuizTotals {
-  const { mode, bestScore, bestQuestionCount } =
-    second.bestScore > first.bestScore ? second : first;
   return {
-    mode,
-    bestScore,
-    bestQuestionCount,
+    mode: first.mode,
     attemptCount: first.attemptCount + second.attemptCount,
     correctCount: first.correctCount + second.correctCount,
-    questionCount: first.questionCount + second.questionCount,
+    bestScore: Math.max(first.bestScore, second.bestScore),
   };
 }
 
@@ -90,8 +91,9 @@ function mergeDailyTotals({
 
   for (const { date, total } of secondsByDate) getOrCreateDay(date).secondsRead = total;
   for (const { date, total } of reviewsByDate) getOrCreateDay(date).reviewCount = total;
-  for (const { date, ...totals } of quizzesByDate)
+  for (const { date, ...totals } of quizzesByDate) {
     getOrCreateDay(date).quizzes[totals.mode] = totals;
+  }
   return [...daysByDate.values()].sort((first, second) => (first.date < second.date ? -1 : 1));
 }
 

@@ -18,10 +18,7 @@ export interface QuizTotals {
   mode: QuizMode;
   attemptCount: number;
   correctCount: number;
-  questionCount: number;
   bestScore: number;
-  /** The number of questions in the attempt that scored `bestScore`. */
-  bestQuestionCount: number;
 }
 
 export interface DailyQuizTotals extends QuizTotals {

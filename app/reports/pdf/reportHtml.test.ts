@@ -18,9 +18,7 @@ const TIMED_TOTALS = {
   mode: 'timed',
   attemptCount: 2,
   correctCount: 15,
-  questionCount: 20,
   bestScore: 9,
-  bestQuestionCount: 10,
 };
 
 function renderReport(rows = {}, content = {}) {

@@ -4,7 +4,8 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { REPORT_PDF_STRINGS as STRINGS, REPORT_STRINGS } from '@/constants/strings/reports';
 import { getCategory } from '@/content/categories';
 import { countRangeDays } from '@/domain/dateRange';
-import { getQuizPercent } from '@/domain/report';
+import { QUESTION_COUNTS } from '@/domain/quiz';
+import { countQuestions, getQuizPercent } from '@/domain/report';
 import type { QuizTotals, Report, ReportDay } from '@/types/report';
 import { formatDate } from '@/utils/date';
 
@@ -24,7 +25,7 @@ export function renderQuizSection({ quizTotals }: Report): HtmlValue {
     renderRow([
       STRINGS.quizModeNames[totals.mode],
       totals.attemptCount,
-      `${totals.correctCount} / ${totals.questionCount}`,
+      `${totals.correctCount} / ${countQuestions(totals)}`,
       COMMON_STRINGS.formatPercent(getQuizPercent([totals])),
       formatBestScore(totals),
     ]),
@@ -94,8 +95,8 @@ function renderQuizCell(totals: QuizTotals | undefined): HtmlValue {
   return html`${formatBestScore(totals)} <span class="secondary">${attemptCount}</span>`;
 }
 
-function formatBestScore({ bestScore, bestQuestionCount }: QuizTotals): string {
-  return `${bestScore} / ${bestQuestionCount}`;
+function formatBestScore({ mode, bestScore }: QuizTotals): string {
+  return `${bestScore} / ${QUESTION_COUNTS[mode]}`;
 }
 
 /** Chromium repeats `thead` on each page that the table reaches. */
