@@ -1,4 +1,5 @@
 import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
 import { createPdfService } from '@/services/pdf';
 import { disk, listFileUris, resetDisk } from '@/test/doubles/expoFileSystem';
@@ -16,7 +17,7 @@ jest.mock('expo-file-system', () => jest.requireActual('@/test/doubles/expoFileS
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({}));
 jest.mock('expo-sharing', () => ({}));
-jest.mock('react-native', () => ({}));
+jest.mock('react-native', () => ({ Platform: {} }));
 
 const PDF_URI = 'file:///cache/Print/1.pdf';
 const PDF_BYTES = new TextEncoder().encode('%PDF-1.4');
@@ -24,6 +25,7 @@ const PDF_BYTES = new TextEncoder().encode('%PDF-1.4');
 const pdf = createPdfService();
 
 beforeEach(() => {
+  Platform.OS = 'android';
   jest.useFakeTimers();
   resetDisk();
   jest.mocked(printToFileAsync).mockImplementation(async () => {
@@ -36,12 +38,25 @@ test('renderPdf returns the printed bytes', async () => {
   expect(await pdf.renderPdf('<p>அறிக்கை</p>')).toEqual(PDF_BYTES);
 });
 
-test('renderPdf prints on A4 and ignores the system font scale', async () => {
+test('on Android renderPdf prints on A4 and ignores the system font scale', async () => {
   await pdf.renderPdf('<p>அறிக்கை</p>');
 
   expect(printToFileAsync).toHaveBeenLastCalledWith(
     expect.objectContaining({ html: '<p>அறிக்கை</p>', width: 595, height: 842, textZoom: 100 }),
   );
+});
+
+test('on iOS renderPdf prints on A4 with native margins instead of @page margins', async () => {
+  Platform.OS = 'ios';
+
+  await pdf.renderPdf('<p>அறிக்கை</p>');
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith({
+    html: '<p>அறிக்கை</p><style>@page { margin: auto; }</style>',
+    width: 595,
+    height: 842,
+    margins: { top: 42, right: 42, bottom: 42, left: 42 },
+  });
 });
 
 test('renderPdf leaves no file', async () => {
