@@ -14,6 +14,7 @@ import { playHaptic } from '@/services/haptics';
 import type { DateKey } from '@/types/date';
 import type { DateRange } from '@/types/report';
 import { formatDate } from '@/utils/date';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 interface DateRangeSheetProps {
   initialRange: DateRange;
@@ -29,6 +30,7 @@ export function DateRangeSheet({
 }: DateRangeSheetProps): ReactElement {
   const [range, setRange] = useState(initialRange);
   const [isExtending, setIsExtending] = useState(false);
+  useAnnouncement(isExtending ? DATE_RANGE_STRINGS.secondTapHint : undefined);
 
   function selectDate(date: DateKey): void {
     playHaptic('selection');
@@ -42,13 +44,7 @@ export function DateRangeSheet({
         <RangeEndpoint label={DATE_RANGE_STRINGS.firstDate} date={range.firstDate} />
         <RangeEndpoint label={DATE_RANGE_STRINGS.lastDate} date={range.lastDate} />
       </View>
-      <AppText
-        aria-live="polite"
-        variant="caption"
-        color="textSecondary"
-        align="center"
-        maxScale={MAX_BAR_TEXT_SCALE}
-      >
+      <AppText variant="caption" color="textSecondary" align="center" maxScale={MAX_BAR_TEXT_SCALE}>
         {isExtending ? DATE_RANGE_STRINGS.secondTapHint : DATE_RANGE_STRINGS.firstTapHint}
       </AppText>
       <RangeCalendar range={range} onSelectDate={selectDate} />
@@ -60,7 +56,11 @@ export function DateRangeSheet({
 function RangeEndpoint({ label, date }: { label: string; date: DateKey }): ReactElement {
   const { colors, outline } = useTheme();
   return (
-    <View accessible style={[styles.endpoint, outline, { backgroundColor: colors.surfaceVariant }]}>
+    <View
+      accessible
+      accessibilityLanguage="ta"
+      style={[styles.endpoint, outline, { backgroundColor: colors.surfaceVariant }]}
+    >
       <AppText variant="caption" color="textSecondary" maxScale={MAX_BAR_TEXT_SCALE}>
         {label}
       </AppText>

@@ -29,7 +29,13 @@ export function ReportFigures({ report }: { report: Report }): ReactElement {
 
 function FigureCard({ icon, label, value }: Figure & { icon: IconName }): ReactElement {
   return (
-    <Card accessible role="group" aria-label={`${label}: ${value}`} style={styles.figureCard}>
+    <Card
+      accessible
+      accessibilityLanguage="ta"
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={styles.figureCard}
+    >
       <View style={styles.row}>
         <IconTile name={icon} />
         <AppText variant="title" align="right" style={styles.value}>
@@ -50,14 +56,20 @@ function BadgesCard({
 }: Figure & Pick<Report, 'earnedBadges'>): ReactElement {
   return (
     <Card style={styles.badgesCard}>
-      <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.row}>
+      <View
+        accessible
+        accessibilityLanguage="ta"
+        role="group"
+        aria-label={`${label}: ${value}`}
+        style={styles.row}
+      >
         <AppText variant="label" style={styles.fill}>
           {label}
         </AppText>
         <AppText variant="title">{value}</AppText>
       </View>
       {earnedBadges.map(({ badge, date }) => (
-        <View key={badge.id} accessible style={styles.row}>
+        <View key={badge.id} accessible accessibilityLanguage="ta" style={styles.row}>
           <BadgeMedal icon={badge.icon} size={48} />
           <View style={styles.fill}>
             <AppText weight="semibold">{badge.nameTa}</AppText>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { SAMPLE_VOICES } from '@/dev/sampleVoices';
 import { flushUpdates } from '@/test/clock';
@@ -82,6 +83,18 @@ test('a failed sample says what to do', async () => {
   await flushUpdates();
 
   expect(screen.getByRole('alert')).toHaveTextContent(/வேறு குரலைத் தேர்ந்தெடுங்கள்/);
+});
+
+test('a failed sample is announced', async () => {
+  const { speech } = await openVoiceSettings();
+  await press('கேட்டுப் பார்');
+
+  speech.endUtterance('failed');
+  await flushUpdates();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining('இந்தக் குரல் ஒலிக்கவில்லை'),
+  );
 });
 
 test('a phone without a Tamil voice says so', async () => {

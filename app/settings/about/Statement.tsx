@@ -15,7 +15,7 @@ interface StatementProps {
 export function Statement({ icon, title, text }: StatementProps): ReactElement {
   const { isLargeText } = useTheme();
   return (
-    <View accessible style={styles.row}>
+    <View accessible accessibilityLanguage="ta" style={styles.row}>
       {!isLargeText && <Icon name={icon} color="primary" />}
       <View style={styles.text}>
         <AppText variant="label">{title}</AppText>

@@ -10,6 +10,7 @@ import { IconTile } from '@/components/IconTile';
 import { RADII, SPACING } from '@/constants/layout';
 import { VOICE_STRINGS } from '@/constants/strings/settings';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 interface SamplePlayerProps {
   status: SampleStatus;
@@ -26,6 +27,7 @@ export function SamplePlayer({
 }: SamplePlayerProps): ReactElement {
   const { colors, isLargeText } = useTheme();
   const isPlaying = status === 'playing';
+  useAnnouncement(status === 'failed' ? VOICE_STRINGS.sampleFailed : undefined);
   return (
     <>
       <GradientPanel style={styles.panel}>
@@ -46,7 +48,7 @@ export function SamplePlayer({
       </GradientPanel>
       {status === 'failed' && (
         <Card style={[styles.failure, { backgroundColor: colors.errorContainer }]}>
-          <AppText role="alert" aria-live="polite" color="onErrorContainer">
+          <AppText role="alert" color="onErrorContainer">
             {VOICE_STRINGS.sampleFailed}
           </AppText>
           <Button
