@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createFileService, type FileService } from '@/services/files';
 import { Directory, disk, listFileUris, resetDisk } from '@/test/doubles/expoFileSystem';
@@ -11,6 +11,7 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('react-native', () => ({
   AppState: { addEventListener: jest.fn(() => ({ remove: jest.fn() })) },
+  Platform: {},
 }));
 
 const BYTES = Uint8Array.of(1, 2, 3);
@@ -57,6 +58,18 @@ describe.each([
     await expect(files.saveFile(REPORT)).rejects.toThrow('ENOSPC');
     expect(listFileUris()).toEqual([]);
   });
+});
+
+test.each([
+  ['android', 'content://com.android.externalstorage.documents/document/primary%3ADocuments'],
+  ['ios', undefined],
+] as const)('the initial directory of the picker on %s is %s', async (platform, expectedUri) => {
+  Platform.OS = platform;
+  Directory.pickDirectoryAsync.mockResolvedValue(new Directory('file:///Documents'));
+
+  await files.saveFile(REPORT);
+
+  expect(Directory.pickDirectoryAsync).toHaveBeenCalledWith(expectedUri);
 });
 
 describe('shareFile', () => {
@@ -124,7 +137,7 @@ describe('pickFile', () => {
   test.each(['application/octet-stream', 'text/plain'])('reads a %s file', async (mimeType) => {
     mockPickedDocument(mimeType);
 
-    expect(await files.pickFile(3)).toEqual({ status: 'picked', name: 'backup', bytes: BYTES });
+    expect(await files.pickFile(3)).toEqual({ status: 'picked', bytes: BYTES });
     expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: true });
   });
 

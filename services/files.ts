@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { z } from 'zod';
 
 import type { ExportFile, FileKind, PickResult, SaveResult } from '@/types/files';
@@ -11,6 +11,10 @@ const FILE_TYPES: Record<FileKind, { mimeType: string; UTI: string }> = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   json: { mimeType: 'application/json', UTI: 'public.json' },
 };
+
+/** Android 11 and later refuse the storage root and Download, so the picker starts in Documents. */
+const ANDROID_DOCUMENTS_URI =
+  'content://com.android.externalstorage.documents/document/primary%3ADocuments';
 
 const SHARE_DIRECTORY_NAME = 'Share';
 
@@ -41,8 +45,9 @@ export function deleteIfPresent(entry: File | Directory): void {
 }
 
 async function pickDirectory(): Promise<Directory | null> {
+  const initialUri = Platform.OS === 'android' ? ANDROID_DOCUMENTS_URI : undefined;
   try {
-    return await Directory.pickDirectoryAsync();
+    return await Directory.pickDirectoryAsync(initialUri);
   } catch (error) {
     if (cancellationErrorSchema.safeParse(error).success) return null;
     throw error;
@@ -99,7 +104,7 @@ async function pickFile(maxBytes: number): Promise<PickResult> {
   const cachedCopy = new File(asset.uri);
   try {
     if (cachedCopy.size > maxBytes) return { status: 'too-large' };
-    return { status: 'picked', name: asset.name, bytes: await cachedCopy.bytes() };
+    return { status: 'picked', bytes: await cachedCopy.bytes() };
   } finally {
     deleteIfPresent(cachedCopy);
   }

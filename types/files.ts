@@ -10,9 +10,7 @@ export interface ExportFile {
 export type SaveResult = 'saved' | 'cancelled';
 
 export type PickResult =
-  | { status: 'picked'; name: string; bytes: Uint8Array }
-  | { status: 'cancelled' }
-  | { status: 'too-large' };
+  { status: 'picked'; bytes: Uint8Array } | { status: 'cancelled' } | { status: 'too-large' };
 
 export type ExportAction = 'save' | 'share';
 

@@ -43,7 +43,7 @@ export function createBrowserFiles(fault: string | null): FileService {
       const file = await openFileChooser();
       if (!file) return { status: 'cancelled' };
       if (file.size > maxBytes) return { status: 'too-large' };
-      return { status: 'picked', name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+      return { status: 'picked', bytes: new Uint8Array(await file.arrayBuffer()) };
     },
   };
 }
