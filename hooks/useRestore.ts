@@ -7,7 +7,6 @@ import { useToast } from '@/context/ToastContext';
 import { createCommandContext } from '@/database/commandContext';
 import { restoreBackup } from '@/database/commands/restoreBackup';
 import type { Backup } from '@/types/backup';
-import { useActionLock } from '@/utils/useActionLock';
 
 interface Restore {
   status: 'idle' | 'restoring' | 'restored' | 'failed';
@@ -23,7 +22,6 @@ export function useRestore(backup: Backup): Restore {
   const { dismissToast } = useToast();
   const [status, setStatus] = useState<Restore['status']>('idle');
   const [percent, setPercent] = useState(0);
-  const runLocked = useActionLock();
 
   async function startRestore(): Promise<void> {
     // A pending undo would insert its rows into the restored data.
@@ -43,5 +41,5 @@ export function useRestore(backup: Backup): Restore {
     setStatus('restored');
   }
 
-  return { status, percent, startRestore: () => runLocked(startRestore) };
+  return { status, percent, startRestore };
 }

@@ -13,6 +13,7 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useToast } from '@/context/ToastContext';
 import { useRestore } from '@/hooks/useRestore';
 import type { Backup, RowCounts } from '@/types/backup';
+import { DOUBLE_TAP_TIMEOUT_MS, useActionLock } from '@/utils/useActionLock';
 
 const MIN_BUTTON_WIDTH = 130;
 
@@ -31,6 +32,10 @@ export function RestoreConfirmation({
   const navigation = useNavigation();
   const { showToast } = useToast();
   const { status, percent, startRestore } = useRestore(backup);
+  // Both buttons share the lock: the second tap of a double tap can reach the adjacent one.
+  const runLocked = useActionLock(DOUBLE_TAP_TIMEOUT_MS);
+  const confirmRestore = (): Promise<void> => runLocked(startRestore);
+  const cancelRestore = (): Promise<void> => runLocked(onCancel);
 
   usePreventRemove(status === 'restoring', () =>
     showToast({ message: RESTORE_STRINGS.pleaseWait }),
@@ -45,8 +50,8 @@ export function RestoreConfirmation({
 
   const footer = status === 'idle' && (
     <Grid maxColumns={2} minCellWidth={MIN_BUTTON_WIDTH}>
-      <Button variant="outline" label={COMMON_STRINGS.cancel} onPress={onCancel} />
-      <Button variant="danger" label={RESTORE_STRINGS.confirm} onPress={startRestore} />
+      <Button variant="outline" label={COMMON_STRINGS.cancel} onPress={cancelRestore} />
+      <Button variant="danger" label={RESTORE_STRINGS.confirm} onPress={confirmRestore} />
     </Grid>
   );
 
@@ -58,8 +63,8 @@ export function RestoreConfirmation({
         {status === 'restoring' && <RestoreProgress percent={percent} />}
         {status === 'failed' && (
           <RestoreError title={RESTORE_STRINGS.failedTitle} message={RESTORE_STRINGS.failedMessage}>
-            <Button icon="refresh" label={COMMON_STRINGS.retry} onPress={startRestore} />
-            <Button variant="text" label={COMMON_STRINGS.cancel} onPress={onCancel} />
+            <Button icon="refresh" label={COMMON_STRINGS.retry} onPress={confirmRestore} />
+            <Button variant="text" label={COMMON_STRINGS.cancel} onPress={cancelRestore} />
           </RestoreError>
         )}
       </ScreenScrollView>

@@ -2,11 +2,11 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconCaption } from '@/app/backup/IconCaption';
-import { useAnnouncement } from '@/utils/useAnnouncement';
 import { EmptyState } from '@/components/EmptyState';
 import { IconIllustration } from '@/components/IconIllustration';
 import { SPACING } from '@/constants/layout';
 import { RESTORE_STRINGS } from '@/constants/strings/backup';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 interface RestoreErrorProps {
   title: string;

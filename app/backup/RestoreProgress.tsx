@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAnnouncement } from '@/utils/useAnnouncement';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { IconIllustration } from '@/components/IconIllustration';
@@ -9,6 +8,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { SPACING } from '@/constants/layout';
 import { RESTORE_STRINGS } from '@/constants/strings/backup';
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 export function RestoreProgress({ percent }: { percent: number }): ReactElement {
   useAnnouncement(RESTORE_STRINGS.restoringTitle);

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { BackupPanel } from '@/app/backup/BackupPanel';
 import { CountComparison } from '@/app/backup/CountComparison';
-import { useAnnouncement } from '@/utils/useAnnouncement';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -15,6 +14,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { countBackupRows } from '@/domain/backup';
 import type { Backup, RowCounts } from '@/types/backup';
 import { formatDate } from '@/utils/date';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 interface RestoreSummaryProps {
   backup: Backup;

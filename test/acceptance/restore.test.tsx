@@ -1,92 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { buildBackup, buildRows, dumpDatabase, encodeJson, SCHEMA_1_BYTES } from '@/test/backup';
 import {
-  buildBackup,
-  buildBackupWithRow,
-  buildRows,
-  dumpDatabase,
-  encodeJson,
-  SCHEMA_1_BYTES,
-} from '@/test/backup';
-import { openRestoreScreen, pickFile, RESTORED_MESSAGE } from '@/test/backupScreens';
-import { flushUpdates } from '@/test/clock';
+  openRestoreScreen,
+  openSummary,
+  pickFile,
+  pressBeforeRender,
+  renderWithNotes,
+  RESTORED_MESSAGE,
+} from '@/test/backupScreens';
+import { advanceTime } from '@/test/clock';
 import { silenceErrorLog } from '@/test/console';
-import { createTestDatabase } from '@/test/database';
 import { pressHardwareBack, setWindow } from '@/test/device';
-import { openMenuEntry, press, renderApp } from '@/test/renderApp';
-
-async function renderWithNotes(noteCount: number) {
-  const db = await createTestDatabase();
-  await db.insertRows('notes', buildRows('notes', noteCount, { highlightId: null }));
-  return renderApp({ db });
-}
-
-/** Opens the summary of `bytes`, by default a backup with 1 note. */
-async function openSummary({ storedNoteCount = 0, bytes = SCHEMA_1_BYTES } = {}) {
-  const app = await renderWithNotes(storedNoteCount);
-  await openRestoreScreen();
-  await pickFile(app.services, bytes);
-  return app;
-}
-
-async function pressTwice(name: string) {
-  const button = screen.getAllByRole('button', { name }).at(-1);
-  act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-  await flushUpdates();
-}
-
-describe('picking a file', () => {
-  test.each([
-    ['malformed UTF-8', Uint8Array.of(0x22, 0xe0, 0xae, 0x22), /கோப்பைப் படிக்க முடியவில்லை/],
-    ['another format', encodeJson({}), /காப்புப் பிரதி அல்ல/],
-    ['a newer schema', encodeJson({ ...buildBackup(), schema: 2 }), /செயலியைப் புதுப்பியுங்கள்/],
-    ['an invalid row', encodeJson(buildBackupWithRow('notes', { text: '' })), /‘குறிப்புகள்’ பகுதி/],
-    ['an invalid date', encodeJson({ ...buildBackup(), exportedAt: '' }), /நாளிலோ பதிப்பு எண்ணிலோ/],
-  ])('a file with %s gets its own message', async (_name, bytes, message) => {
-    await openSummary({ bytes });
-
-    expect(screen.getByText(message)).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['too-large', 'கோப்பு மிகப் பெரியது'],
-    ['cancelled', 'சேமித்தவற்றை மீட்டெடுங்கள்'],
-  ])('a picker result of %s shows its heading', async (status, name) => {
-    const { services } = await renderApp();
-    services.files.pickResult = { status };
-    await openRestoreScreen();
-
-    await press('கோப்பைத் தேர்ந்தெடு');
-
-    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
-  });
-
-  test('after a failed read another file can be picked', async () => {
-    silenceErrorLog();
-    const { services } = await renderApp();
-    jest.spyOn(services.files, 'pickFile').mockRejectedValueOnce(new Error('Offline provider'));
-    await openRestoreScreen();
-    await press('கோப்பைத் தேர்ந்தெடு');
-    expect(screen.getByText('கோப்பைத் திறக்க முடியவில்லை')).toBeOnTheScreen();
-
-    await pickFile(services, SCHEMA_1_BYTES);
-
-    expect(screen.getByText('காப்புப் பிரதி எடுத்த நாள்')).toBeOnTheScreen();
-  });
-
-  test('a double tap opens one picker', async () => {
-    const { services } = await renderApp();
-    jest.spyOn(services.files, 'pickFile');
-    await openRestoreScreen();
-
-    await pressTwice('கோப்பைத் தேர்ந்தெடு');
-
-    expect(services.files.pickFile).toHaveBeenCalledTimes(1);
-  });
-});
+import { openMenuEntry, press } from '@/test/renderApp';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/utils/useActionLock';
 
 describe('the summary', () => {
   test('shows the date, both counts and that stored data will be replaced', async () => {
@@ -157,6 +84,7 @@ describe('restoring', () => {
     db.failStatements(/COMMIT/);
     await press('மீட்டெடு');
     db.clearFaults();
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 
     await press('மீண்டும் முயல்க');
 
@@ -180,9 +108,25 @@ describe('restoring', () => {
     const { db } = await openSummary();
     const execAsync = jest.spyOn(db.connection, 'execAsync');
 
-    await pressTwice('மீட்டெடு');
+    await pressBeforeRender('மீட்டெடு', 'மீட்டெடு');
 
     expect(execAsync.mock.calls).toEqual([['BEGIN IMMEDIATE'], ['COMMIT']]);
+  });
+
+  test('a double tap that moves from Cancel to Restore replaces nothing', async () => {
+    const { db } = await openSummary({ storedNoteCount: 20 });
+
+    await pressBeforeRender('வேண்டாம்', 'மீட்டெடு');
+
+    expect(await db.selectRows('notes')).toHaveLength(20);
+  });
+
+  test('a double tap that moves from Restore to Cancel still reports the restore', async () => {
+    await openSummary();
+
+    await pressBeforeRender('மீட்டெடு', 'வேண்டாம்');
+
+    expect(screen.getByText(RESTORED_MESSAGE)).toBeOnTheScreen();
   });
 
   test('a pending undo is cancelled before any row is replaced', async () => {
