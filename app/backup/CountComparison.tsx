@@ -3,10 +3,10 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { COUNTED_TABLES } from '@/app/backup/countedTables';
 import { CountRow } from '@/app/backup/CountRow';
-import { IconCaption } from '@/app/backup/IconCaption';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { IconCaption } from '@/components/IconCaption';
 import { SPACING } from '@/constants/layout';
 import { RESTORE_STRINGS } from '@/constants/strings/backup';
 import { useTheme } from '@/context/ThemeContext';

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconCaption } from '@/app/backup/IconCaption';
 import { EmptyState } from '@/components/EmptyState';
+import { IconCaption } from '@/components/IconCaption';
 import { IconIllustration } from '@/components/IconIllustration';
 import { SPACING } from '@/constants/layout';
 import { RESTORE_STRINGS } from '@/constants/strings/backup';

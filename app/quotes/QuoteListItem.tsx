@@ -22,11 +22,11 @@ export const QuoteListItem = memo(function QuoteListItem({
   onDelete,
 }: QuoteListItemProps): ReactElement {
   const navigation = useNavigation();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   return (
     <Card role="article" style={styles.card}>
       <View style={styles.body}>
-        <AppText variant="heading" weight="semibold">
+        <AppText variant={isLargeText ? 'label' : 'heading'} weight="semibold">
           {textTa}
         </AppText>
         <View style={styles.sourceRow}>

@@ -4,10 +4,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { buildQuotes } from '@/app/quotes/buildQuotes';
 import { DeleteQuoteDialog } from '@/app/quotes/DeleteQuoteDialog';
 import { QuoteListItem } from '@/app/quotes/QuoteListItem';
-import { AppText } from '@/components/AppText';
 import { ChipGroup } from '@/components/ChipGroup';
 import { EmptyState } from '@/components/EmptyState';
-import { Icon } from '@/components/Icon';
+import { IconCaption } from '@/components/IconCaption';
 import { IconIllustration } from '@/components/IconIllustration';
 import { LoadingIndicator } from '@/components/LoadingIndicator';
 import { Screen } from '@/components/Screen';
@@ -65,14 +64,7 @@ export function QuotesScreen(): ReactElement {
 }
 
 function ParaphraseNotice(): ReactElement {
-  return (
-    <View style={styles.notice}>
-      <Icon name="information-circle-outline" size={20} color="textSecondary" />
-      <AppText variant="caption" color="textSecondary" style={styles.noticeText}>
-        {QUOTE_STRINGS.paraphraseNotice}
-      </AppText>
-    </View>
-  );
+  return <IconCaption icon="information-circle-outline" text={QUOTE_STRINGS.paraphraseNotice} />;
 }
 
 function NoSavedQuotes(): ReactElement {
@@ -90,6 +82,4 @@ function NoSavedQuotes(): ReactElement {
 const styles = StyleSheet.create({
   filters: { paddingTop: SPACING.xs },
   list: { ...SCREEN_CONTENT, paddingTop: SPACING.xs },
-  notice: { flexDirection: 'row', gap: SPACING.sm },
-  noticeText: { flex: 1 },
 });

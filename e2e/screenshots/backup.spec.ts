@@ -30,7 +30,7 @@ test('backup contents and a completed save', async ({ app, page }) => {
   await openSettingsRow(app, 'காப்புப் பிரதி எடு');
   await app.capture('backup');
 
-  await page.getByText(/நம்பகமான இடத்தில்/).scrollIntoViewIfNeeded();
+  await page.getByText(/இதில் அடங்கும்/).scrollIntoViewIfNeeded();
   await app.press('சேமி');
   await app.capture('backup-saved');
 });

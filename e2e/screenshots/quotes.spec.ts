@@ -40,6 +40,16 @@ test('the studio on each background', async ({ app }) => {
   await app.capture('card-studio-saved');
 });
 
+test('the studio at the largest size that fits', async ({ app, page }) => {
+  await app.open();
+  await app.openMenuEntry('பொன்மொழி');
+  await openStudio(app, QUOTE_TEXT);
+  const increaseButton = page.getByRole('button', { name: 'எழுத்தைப் பெரிதாக்கு' });
+  while (await increaseButton.isEnabled()) await increaseButton.tap();
+  await page.getByText(CARD_STUDIO_STRINGS.largestFit).scrollIntoViewIfNeeded();
+  await app.capture('card-studio-largest');
+});
+
 test('the studio while saving', async ({ app }) => {
   await app.open({ files: 'block' });
   await app.openMenuEntry('பொன்மொழி');

@@ -1,4 +1,4 @@
-import { type AppDriver, test } from '../fixtures';
+import { type AppDriver, test } from '@/e2e/fixtures';
 
 async function openReports(app: AppDriver, scenario = {}) {
   await app.open(scenario);

@@ -1,4 +1,4 @@
-import { type AppDriver, expect, test } from '../fixtures';
+import { type AppDriver, expect, test } from '@/e2e/fixtures';
 
 async function openSettings(app: AppDriver, scenario = {}) {
   await app.open(scenario);
