@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { FittedText } from '@/components/FittedText';
 import { SPACING } from '@/constants/layout';
 import type { StudyCard } from '@/types/studyCards';
 
@@ -9,14 +9,20 @@ const MAX_LINES_PER_SIDE = 4;
 
 /** Both sides of a card, shortened to fit a list row. */
 export function CardPreview({ card }: { card: StudyCard }): ReactElement {
+  const sideProps = {
+    variant: 'label',
+    isInCard: true,
+    sizingText: `${card.front} ${card.back}`,
+    numberOfLines: MAX_LINES_PER_SIDE,
+  } as const;
   return (
     <View accessible style={styles.sides}>
-      <AppText variant="label" numberOfLines={MAX_LINES_PER_SIDE}>
+      <FittedText weight="semibold" {...sideProps}>
         {card.front}
-      </AppText>
-      <AppText variant="label" weight="regular" color="primary" numberOfLines={MAX_LINES_PER_SIDE}>
+      </FittedText>
+      <FittedText weight="regular" color="primary" {...sideProps}>
         {card.back}
-      </AppText>
+      </FittedText>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Divider } from '@/components/Divider';
+import { FittedText } from '@/components/FittedText';
 import { IconTile } from '@/components/IconTile';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Touchable } from '@/components/Touchable';
@@ -17,6 +18,7 @@ import { MAX_BAR_TEXT_SCALE } from '@/constants/typography';
 import { findArticle } from '@/content/articles';
 import { useTheme } from '@/context/ThemeContext';
 import type { StudyCard } from '@/types/studyCards';
+import { scrollAfterLayout } from '@/utils/scrollAfterLayout';
 import { countLetters } from '@/utils/text';
 import { useAnnouncement } from '@/utils/useAnnouncement';
 
@@ -62,10 +64,9 @@ export function FlipCard({
     if (!isRevealed) scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [isRevealed]);
 
-  // With large text, the answer can start below the visible area. Android runs a scroll command
-  // before it mounts the same frame's layout, so the scroll waits for the next frame.
+  // With large text, the answer can start below the visible area.
   function scrollToAnswer(y: number): void {
-    requestAnimationFrame(() => scrollRef.current?.scrollTo({ y, animated: false }));
+    scrollAfterLayout(scrollRef, { y, animated: false });
   }
 
   return (
@@ -89,22 +90,24 @@ export function FlipCard({
                 <IconTile name="help" size={56} />
               </View>
             )}
-            <AppText variant="heading" align="center">
+            <FittedText variant="heading" align="center" weight="bold" isInCard>
               {card.front}
-            </AppText>
+            </FittedText>
             {isRevealed && (
               <View
                 onLayout={(event) => scrollToAnswer(event.nativeEvent.layout.y)}
                 style={styles.answer}
               >
                 <Divider />
-                <AppText
+                <FittedText
                   variant={countLetters(card.back) > SHORT_ANSWER_MAX_LETTERS ? 'heading' : 'title'}
                   color="primary"
                   align="center"
+                  weight="bold"
+                  isInCard
                 >
                   {card.back}
-                </AppText>
+                </FittedText>
               </View>
             )}
             {!isRevealed && (
@@ -147,7 +150,7 @@ const styles = StyleSheet.create({
   farEdge: { marginHorizontal: SPACING.screen + SPACING.lg, opacity: 0.16 },
   fill: { flexGrow: 1 },
   card: { flexGrow: 1, padding: 0, borderRadius: RADII.feature },
-  sides: { flexGrow: 1, justifyContent: 'center', gap: SPACING.screen, padding: SPACING.screen },
+  sides: { flexGrow: 1, justifyContent: 'center', gap: SPACING.screen, padding: SPACING.lg },
   questionIcon: { alignItems: 'center' },
   answer: { gap: SPACING.screen },
   source: { alignItems: 'center', padding: SPACING.lg, paddingTop: 0 },

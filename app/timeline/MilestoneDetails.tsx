@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { FittedText } from '@/components/FittedText';
 import { Icon } from '@/components/Icon';
 import { Cover } from '@/components/illustrations/Cover';
 import { Touchable } from '@/components/Touchable';
@@ -26,7 +27,9 @@ export function MilestoneDetails({ milestone }: { milestone: Milestone }): React
         {formatDateAndAge(milestone, isLargeText ? '\n' : ' · ')}
       </AppText>
       {article && <Cover scene={article.cover} style={styles.cover} />}
-      <AppText>{milestone.detailTa}</AppText>
+      <FittedText weight="regular" isInCard>
+        {milestone.detailTa}
+      </FittedText>
       {article && (
         <Touchable
           aria-label={`${COMMON_STRINGS.readArticle}: ${article.titleTa}`}

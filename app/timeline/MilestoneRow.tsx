@@ -5,6 +5,7 @@ import { Collapsible } from '@/app/timeline/Collapsible';
 import { MilestoneDetails } from '@/app/timeline/MilestoneDetails';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { FittedText } from '@/components/FittedText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { RADII, SPACING } from '@/constants/layout';
@@ -39,7 +40,11 @@ export const MilestoneRow = memo(function MilestoneRow({
       {milestone.year}
     </AppText>
   );
-  const caption = <AppText variant="label">{milestone.captionTa}</AppText>;
+  const caption = (
+    <FittedText variant="label" weight="semibold" isInCard>
+      {milestone.captionTa}
+    </FittedText>
+  );
 
   return (
     <View style={styles.row}>

@@ -1,12 +1,13 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { FittedText } from '@/components/FittedText';
 import { SPACING } from '@/constants/layout';
 import { QUIZ_STRINGS } from '@/constants/strings/quiz';
 import { isAnswerCorrect } from '@/domain/quiz';
 import { playHaptic } from '@/services/haptics';
 import type { QuizItem } from '@/types/quiz';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 /** The outcome of an answered `item` and its explanation, announced with a haptic on mounting. */
 export function AnswerFeedback({ item }: { item: QuizItem }): ReactElement {
@@ -15,19 +16,17 @@ export function AnswerFeedback({ item }: { item: QuizItem }): ReactElement {
   const title = isCorrect
     ? QUIZ_STRINGS.correctFeedback
     : QUIZ_STRINGS.formatCorrectAnswer(options[correctIndex] ?? '');
+  const outcome = isCorrect ? title : `${QUIZ_STRINGS.optionStates.incorrect}. ${title}.`;
 
-  useEffect(() => {
-    playHaptic(isCorrect ? 'success' : 'error');
-    const outcome = isCorrect ? title : `${QUIZ_STRINGS.optionStates.incorrect}. ${title}.`;
-    AccessibilityInfo.announceForAccessibility(`${outcome} ${explanationTa}`);
-  }, [isCorrect, title, explanationTa]);
+  useAnnouncement(`${outcome} ${explanationTa}`);
+  useEffect(() => playHaptic(isCorrect ? 'success' : 'error'), [isCorrect]);
 
   return (
     <View style={styles.container}>
-      <AppText variant="label" weight="bold" color="primary">
+      <FittedText variant="label" weight="bold" color="primary">
         {title}
-      </AppText>
-      <AppText>{explanationTa}</AppText>
+      </FittedText>
+      <FittedText weight="regular">{explanationTa}</FittedText>
     </View>
   );
 }

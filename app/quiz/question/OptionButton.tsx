@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getOptionVariant } from '@/app/quiz/formatting';
 import { AppText } from '@/components/AppText';
+import { FittedText } from '@/components/FittedText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { RADII, SPACING } from '@/constants/layout';
@@ -34,7 +35,8 @@ export function OptionButton({ item, optionIndex, onPress }: OptionButtonProps):
   const state = getOptionState(item, optionIndex);
   const { background, border, marker } = STATE_COLORS[state];
   const letter = QUIZ_STRINGS.optionLetters[optionIndex];
-  const text = item.question.options[optionIndex];
+  const { options } = item.question;
+  const text = options[optionIndex] ?? '';
   const stateSuffix = state === 'neutral' ? '' : `, ${QUIZ_STRINGS.optionStates[state]}`;
 
   return (
@@ -57,13 +59,15 @@ export function OptionButton({ item, optionIndex, onPress }: OptionButtonProps):
           </AppText>
         )}
       </View>
-      <AppText
+      <FittedText
         variant={getOptionVariant(item.question)}
         weight="semibold"
         style={!isLargeText && styles.text}
+        isInCard
+        sizingText={options.join(' ')}
       >
         {text}
-      </AppText>
+      </FittedText>
     </Touchable>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getOptionVariant } from '@/app/quiz/formatting';
-import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { FittedText } from '@/components/FittedText';
 import { IconTile } from '@/components/IconTile';
 import { SPACING } from '@/constants/layout';
 import { COMMON_STRINGS } from '@/constants/strings/common';
@@ -18,6 +18,8 @@ export function MissedQuestionCard({ item }: { item: QuizItem }): ReactElement {
   const { isLargeText } = useTheme();
   const { promptTa, options, correctIndex, articleId, paragraphIndex } = item.question;
   const givenAnswer = options[item.answer];
+  const correctAnswer = options[correctIndex] ?? '';
+  const sizingText = [promptTa, correctAnswer, givenAnswer].join(' ');
   const linkProps = articleId !== null && {
     accessibilityHint: COMMON_STRINGS.readArticle,
     onPress: () => navigation.navigate('Reader', { articleId, paragraphIndex }),
@@ -26,13 +28,27 @@ export function MissedQuestionCard({ item }: { item: QuizItem }): ReactElement {
   return (
     <Card {...linkProps} style={[styles.card, !isLargeText && styles.horizontal]}>
       <View style={[styles.text, !isLargeText && styles.fill]}>
-        <AppText>{promptTa}</AppText>
-        <AppText variant={getOptionVariant(item.question)} weight="bold" color="primary">
-          {options[correctIndex]}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
+        <FittedText weight="regular" isInCard sizingText={sizingText}>
+          {promptTa}
+        </FittedText>
+        <FittedText
+          variant={getOptionVariant(item.question)}
+          weight="bold"
+          color="primary"
+          isInCard
+          sizingText={sizingText}
+        >
+          {correctAnswer}
+        </FittedText>
+        <FittedText
+          variant="caption"
+          color="textSecondary"
+          weight="regular"
+          isInCard
+          sizingText={sizingText}
+        >
           {givenAnswer ? QUIZ_STRINGS.formatGivenAnswer(givenAnswer) : QUIZ_STRINGS.unanswered}
-        </AppText>
+        </FittedText>
       </View>
       {linkProps && <IconTile name="book-outline" />}
     </Card>

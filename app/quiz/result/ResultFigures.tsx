@@ -45,7 +45,8 @@ export function ResultFigures({ summary }: { summary: ResultSummary }): ReactEle
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md },
   horizontal: { flexDirection: 'row' },
-  figureColumn: { flex: 1, alignItems: 'center' },
+  // A daily quiz resumed hours later has a duration wider than a third of a small screen.
+  figureColumn: { flexGrow: 1, minWidth: '28%', alignItems: 'center' },
   figureRow: {
     flexDirection: 'row-reverse',
     alignItems: 'center',
