@@ -3,6 +3,7 @@ import type { ScrollView } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
 import { sum } from '@/utils/number';
+import { scrollAfterLayout } from '@/utils/scrollAfterLayout';
 
 /** A section becomes active when its top is within this many dp of the viewport's top. */
 const ACTIVATION_MARGIN = 32;
@@ -29,7 +30,13 @@ export function useSectionScroll(): SectionScroll {
   }
 
   function setSectionHeight(index: number, height: number): void {
+    const isNewSection = heightsRef.current[index] === undefined;
     heightsRef.current[index] = height;
+    // A jump stops short while the sections around its target are not mounted.
+    if (isNewSection && jumpTargetRef.current !== null) {
+      const y = getSectionOffset(jumpTargetRef.current);
+      scrollAfterLayout(scrollRef, { y, animated: !isMotionReduced });
+    }
   }
 
   function jumpToSection(index: number): void {

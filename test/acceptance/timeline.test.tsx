@@ -15,13 +15,17 @@ function reportHeight(element, height: number) {
   fireEvent(element, 'layout', { nativeEvent: { layout: { height } } });
 }
 
+async function mountAllDecades() {
+  while (!screen.queryByText(MILESTONES.at(-1).captionTa)) await advanceTime(32);
+  screen.getAllByTestId('decade').forEach((decade) => reportHeight(decade, DECADE_HEIGHT));
+}
+
 async function openTimeline(settings = {}) {
   const db = await createTestDatabase();
   await db.runCommand(updateSettings, settings);
   await renderApp({ db });
   await openMenuEntry('காலக்கோடு');
-  while (!screen.queryByText(MILESTONES.at(-1).captionTa)) await advanceTime(32);
-  screen.getAllByTestId('decade').forEach((decade) => reportHeight(decade, DECADE_HEIGHT));
+  await mountAllDecades();
 }
 
 function toggleMilestone(milestoneId = MILESTONE.id) {
@@ -103,6 +107,17 @@ describe('a decade chip', () => {
     await press('1920', 'radio');
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 1320, animated: true });
+  });
+
+  test('pressed before its decade is mounted completes the jump afterwards', async () => {
+    await renderApp();
+    await openMenuEntry('காலக்கோடு');
+
+    await press('1950', 'radio');
+    await mountAllDecades();
+    await advanceTime(16);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 2500, animated: true });
   });
 
   test('jumps without animation under reduced motion', async () => {
