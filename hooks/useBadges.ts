@@ -36,8 +36,16 @@ export function useBadgeStatuses(): BadgeStatus[] | undefined {
   });
 }
 
+interface Celebration {
+  badge: Badge;
+  /** Closes the celebration until the next launch. */
+  postpone: () => void;
+  /** Closes the celebration permanently. */
+  dismiss: () => void;
+}
+
 /** Returns the next badge to celebrate, or null when there is none. */
-export function usePendingCelebration(): { badge: Badge; dismiss: () => void } | null {
+export function usePendingCelebration(): Celebration | null {
   const pendingRows = useDatabaseQuery({
     queryKey: ['uncelebratedBadges'],
     tables: ['earnedBadges'],
@@ -45,15 +53,18 @@ export function usePendingCelebration(): { badge: Badge; dismiss: () => void } |
   });
   const { mutate: storeDismissal } = useCommand(dismissCelebration, { tables: ['earnedBadges'] });
   // Also kept in memory, so that a slow or failed write cannot leave the dialog open.
-  const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
+  const [closedKeys, setClosedKeys] = useState<string[]>([]);
 
-  const nextRow = pendingRows?.find((row) => !dismissedKeys.includes(getAwardKey(row)));
+  const nextRow = pendingRows?.find((row) => !closedKeys.includes(getAwardKey(row)));
   const badge = nextRow && findBadge(nextRow.badgeId);
   if (!badge) return null;
+
+  const postpone = (): void => setClosedKeys([...closedKeys, getAwardKey(nextRow)]);
   return {
     badge,
+    postpone,
     dismiss: () => {
-      setDismissedKeys([...dismissedKeys, getAwardKey(nextRow)]);
+      postpone();
       storeDismissal(badge.id);
     },
   };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MedalReveal } from '@/app/achievements/MedalReveal';
@@ -12,6 +12,7 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useTheme } from '@/context/ThemeContext';
 import { usePendingCelebration } from '@/hooks/useBadges';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
+import type { Badge } from '@/types/content';
 import type { RouteName, TabParams } from '@/types/navigation';
 
 /** The screens that users return to after earning a badge. None runs a task or a share sheet. */
@@ -30,12 +31,15 @@ export function BadgeCelebration({ routeName }: { routeName?: string }): ReactEl
   const { colors, outline, isLargeText } = useTheme();
   const isAppActive = useIsAppActive();
   const celebration = usePendingCelebration();
+  const [revealedBadge, setRevealedBadge] = useState<Badge>();
   if (!celebration || !isAppActive || !INTERRUPTIBLE_ROUTES.includes(routeName)) return null;
 
-  const { badge, dismiss } = celebration;
+  const { badge, postpone, dismiss } = celebration;
   return (
     <Dialog
-      illustration={<MedalReveal key={badge.id} icon={badge.icon} />}
+      illustration={
+        <MedalReveal key={badge.id} badge={badge} onRevealed={() => setRevealedBadge(badge)} />
+      }
       title={badge.nameTa}
       message={ACHIEVEMENT_STRINGS.celebrationMessage}
       confirmButton={{
@@ -47,7 +51,8 @@ export function BadgeCelebration({ routeName }: { routeName?: string }): ReactEl
         },
       }}
       cancelLabel={COMMON_STRINGS.close}
-      onCancel={dismiss}
+      // A second Back press, or a tap meant for the screen below, can close the dialog unseen.
+      onCancel={revealedBadge === badge ? dismiss : postpone}
     >
       {/* With large text, the condition would push the buttons out of view. */}
       {!isLargeText && (

@@ -1,35 +1,60 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
 
 import { BadgeMedal } from '@/components/BadgeMedal';
+import { ACHIEVEMENT_STRINGS } from '@/constants/strings/achievements';
 import { useTheme } from '@/context/ThemeContext';
-import { useEntranceProgress } from '@/hooks/useEntranceProgress';
 import { playHaptic } from '@/services/haptics';
 import type { Badge } from '@/types/content';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 const SIZE = 200;
 const RAY_COUNT = 12;
 const RAY_STEP_DEGREES = 360 / RAY_COUNT;
+const REVEAL_DURATION_MS = 550;
 
-/** A medal that scales in inside a ring of rays, with a haptic on mounting. */
-export function MedalReveal({ icon }: Pick<Badge, 'icon'>): ReactElement {
-  const { colors } = useTheme();
-  const progress = useEntranceProgress();
-  const raysStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ scale: progress.get() }, { rotate: `${RAY_STEP_DEGREES * progress.get()}deg` }],
-  }));
-  const medalStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: interpolate(progress.get(), [0, 0.8, 1], [0.4, 1.1, 1]) }],
-  }));
+const RAYS_ANIMATION: CSSAnimationProperties = {
+  animationName: {
+    from: { opacity: 0, transform: [{ scale: 0.2 }, { rotate: `-${RAY_STEP_DEGREES}deg` }] },
+    to: { opacity: 1, transform: [{ scale: 1 }, { rotate: '0deg' }] },
+  },
+  animationDuration: REVEAL_DURATION_MS,
+  animationTimingFunction: 'ease-out',
+};
+const MEDAL_ANIMATION: CSSAnimationProperties = {
+  animationName: {
+    from: { transform: [{ scale: 0.4 }] },
+    '50%': { transform: [{ scale: 1.1 }] },
+    to: { transform: [{ scale: 1 }] },
+  },
+  animationDuration: REVEAL_DURATION_MS,
+  animationTimingFunction: 'ease-out',
+};
 
-  useEffect(() => playHaptic('success'), []);
+interface MedalRevealProps {
+  badge: Badge;
+  /** Called REVEAL_DURATION_MS after mounting, with or without the animation. */
+  onRevealed: () => void;
+}
+
+/** A medal that scales in inside a ring of rays, with a haptic and an announcement on mounting. */
+export function MedalReveal({ badge, onRevealed }: MedalRevealProps): ReactElement {
+  const { colors, isMotionReduced } = useTheme();
+  const reportRevealed = useEffectEvent(onRevealed);
+
+  useAnnouncement(`${ACHIEVEMENT_STRINGS.celebrationMessage} ${badge.nameTa}`);
+
+  useEffect(() => {
+    playHaptic('success');
+    const timer = setTimeout(() => reportRevealed(), REVEAL_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <View aria-hidden style={styles.container}>
-      <Animated.View style={[StyleSheet.absoluteFill, raysStyle]}>
+      <Animated.View style={[StyleSheet.absoluteFill, !isMotionReduced && RAYS_ANIMATION]}>
         <Svg width={SIZE} height={SIZE} viewBox="-100 -100 200 200">
           {Array.from({ length: RAY_COUNT }, (_, index) => (
             <G key={index} transform={`rotate(${index * RAY_STEP_DEGREES})`}>
@@ -39,8 +64,8 @@ export function MedalReveal({ icon }: Pick<Badge, 'icon'>): ReactElement {
           ))}
         </Svg>
       </Animated.View>
-      <Animated.View style={medalStyle}>
-        <BadgeMedal icon={icon} size={124} />
+      <Animated.View testID="medal" style={!isMotionReduced && MEDAL_ANIMATION}>
+        <BadgeMedal icon={badge.icon} size={124} />
       </Animated.View>
     </View>
   );

@@ -1,24 +1,32 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { ARTICLES } from '@/content/articles';
 import { findBadge } from '@/content/badges';
+import { updateSettings } from '@/database/commands/updateSettings';
 import { advanceTime } from '@/test/clock';
 import { silenceErrorLog } from '@/test/console';
 import { createTestDatabase, TEST_NOW } from '@/test/database';
-import { setAppState } from '@/test/device';
+import { pressHardwareBack, setAppState } from '@/test/device';
 import { buildActiveQuizRow, buildAttemptRow } from '@/test/factories/quiz';
 import { answerQuestions, renderStartedQuiz } from '@/test/quiz';
 import { openArticle } from '@/test/reader';
 import { closeApp, openMenuEntry, press, renderApp } from '@/test/renderApp';
 
 const CELEBRATION_MESSAGE = /புதிய பதக்கம் பெற்றுள்ளீர்கள்/;
+const REVEAL_DURATION_MS = 550;
 
-async function renderWithPendingBadges(...badgeIds) {
+async function renderWithPendingBadges(badgeIds = ['first-article'], settings = {}) {
   const db = await createTestDatabase();
+  await db.runCommand(updateSettings, settings);
   const earnedAt = TEST_NOW.toISOString();
   const rows = badgeIds.map((badgeId) => ({ badgeId, earnedAt, isCelebrationPending: 1 }));
   await db.insertRows('earnedBadges', rows);
   return renderApp({ db });
+}
+
+function getMedal() {
+  return screen.getByTestId('medal', { includeHiddenElements: true });
 }
 
 describe('the grid', () => {
@@ -105,7 +113,7 @@ describe('the celebration', () => {
 
   test('waits until the app is active', async () => {
     await setAppState('background');
-    await renderWithPendingBadges('first-article');
+    await renderWithPendingBadges();
     expect(screen.queryByText(CELEBRATION_MESSAGE)).toBeNull();
 
     await setAppState('active');
@@ -114,7 +122,8 @@ describe('the celebration', () => {
   });
 
   test('is not repeated after a relaunch', async () => {
-    const { db } = await renderWithPendingBadges('first-article');
+    const { db } = await renderWithPendingBadges();
+    await advanceTime(REVEAL_DURATION_MS);
     await press('மூடு');
     await closeApp();
 
@@ -123,8 +132,40 @@ describe('the celebration', () => {
     expect(screen.queryByText(CELEBRATION_MESSAGE)).toBeNull();
   });
 
+  test('returns after a relaunch when a double Back press closed it unseen', async () => {
+    const { db } = await renderApp();
+    await openArticle(ARTICLES[0].id, { viewportHeight: 10_000 });
+    await pressHardwareBack();
+    fireEvent(screen.getByText(CELEBRATION_MESSAGE), 'requestClose');
+    await closeApp();
+
+    await renderApp({ db });
+
+    expect(screen.getByText(CELEBRATION_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('is announced with the name of its badge', async () => {
+    await renderWithPendingBadges();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'வாழ்த்துகள்! புதிய பதக்கம் பெற்றுள்ளீர்கள். முதல் அடி',
+    );
+  });
+
+  test('is animated by default', async () => {
+    await renderWithPendingBadges();
+
+    expect(getMedal()).toHaveStyle({ animationDuration: REVEAL_DURATION_MS });
+  });
+
+  test('is not animated under reduced motion', async () => {
+    await renderWithPendingBadges(['first-article'], { reducedMotion: true });
+
+    expect(getMedal()).not.toHaveStyle({ animationDuration: REVEAL_DURATION_MS });
+  });
+
   test('shows several badges one after another', async () => {
-    await renderWithPendingBadges('first-article', 'fifty-reviews');
+    await renderWithPendingBadges(['first-article', 'fifty-reviews']);
     expect(screen.getByRole('heading', { name: 'முதல் அடி' })).toBeOnTheScreen();
 
     await press('மூடு');
@@ -133,7 +174,7 @@ describe('the celebration', () => {
   });
 
   test('leads to the earned badge in the grid', async () => {
-    await renderWithPendingBadges('first-article');
+    await renderWithPendingBadges();
 
     await press('பதக்கங்களைப் பார்');
 
@@ -143,7 +184,8 @@ describe('the celebration', () => {
 
   test('closes even when its dismissal cannot be stored', async () => {
     silenceErrorLog();
-    const { db } = await renderWithPendingBadges('first-article');
+    const { db } = await renderWithPendingBadges();
+    await advanceTime(REVEAL_DURATION_MS);
     db.failStatements(/UPDATE earnedBadges/);
 
     await press('மூடு');

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
@@ -8,7 +8,6 @@ import { SPACING } from '@/constants/layout';
 import { QUIZ_STRINGS } from '@/constants/strings/quiz';
 import { MAX_BAR_TEXT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeContext';
-import { useEntranceProgress } from '@/hooks/useEntranceProgress';
 import type { ResultSummary } from '@/types/quiz';
 
 const SIZE = 168;
@@ -23,18 +22,23 @@ const CIRCLE_PROPS = {
   fill: 'none',
 };
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+// The arc itself is static: Reanimated discards an animated prop that settles while the app is in
+// the background, and the ring would then show a score of 0.
+const RING_ANIMATION: CSSAnimationProperties = {
+  animationName: {
+    from: { opacity: 0, transform: [{ rotate: '-180deg' }] },
+    to: { opacity: 1, transform: [{ rotate: '0deg' }] },
+  },
+  animationDuration: 550,
+  animationTimingFunction: 'ease-out',
+};
 
 export function ScoreRing({
   score,
   questionCount,
 }: Pick<ResultSummary, 'score' | 'questionCount'>): ReactElement {
-  const { colors } = useTheme();
-  const progress = useEntranceProgress();
+  const { colors, isMotionReduced } = useTheme();
   const arcLength = CIRCUMFERENCE * Math.min(score / questionCount, 1);
-  const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: CIRCUMFERENCE - arcLength * progress.get(),
-  }));
 
   return (
     <View
@@ -44,20 +48,20 @@ export function ScoreRing({
       aria-label={QUIZ_STRINGS.formatScore(score, questionCount)}
       style={styles.container}
     >
-      <View style={styles.ring}>
+      <Animated.View style={[StyleSheet.absoluteFill, !isMotionReduced && RING_ANIMATION]}>
         <Svg width={SIZE} height={SIZE}>
           <Circle {...CIRCLE_PROPS} stroke={colors.onHeader} strokeOpacity={0.2} />
           {score > 0 && (
-            <AnimatedCircle
+            <Circle
               {...CIRCLE_PROPS}
               stroke={colors.accent}
               strokeLinecap="round"
-              strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
-              animatedProps={arcProps}
+              strokeDasharray={[arcLength, CIRCUMFERENCE]}
+              transform={`rotate(-90 ${SIZE / 2} ${SIZE / 2})`}
             />
           )}
         </Svg>
-      </View>
+      </Animated.View>
       <View style={styles.figures}>
         <AppText variant="display" color="onHeader" maxScale={MAX_BAR_TEXT_SCALE}>
           {score}
@@ -72,6 +76,5 @@ export function ScoreRing({
 
 const styles = StyleSheet.create({
   container: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
-  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   figures: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
 });
