@@ -35,6 +35,13 @@ export async function setAppState(state: AppStateStatus) {
   await flushUpdates();
 }
 
+/** Backgrounds the app and returns to it at the ISO 8601 `dateTime`, without running timers. */
+export async function resumeAppAt(dateTime: string) {
+  await setAppState('background');
+  jest.setSystemTime(new Date(dateTime));
+  await setAppState('active');
+}
+
 /** Presses Android's Back button: the newest listener that returns true consumes it. */
 export async function pressHardwareBack() {
   await act(async () => [...backListeners].reverse().some((listener) => listener()));

@@ -8,7 +8,7 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
 const OPTION_LETTERS = ['அ', 'ஆ', 'இ', 'ஈ'];
 const START_LABELS = { daily: 'விடையளிக்கத் தொடங்கு', timed: 'நேரச் சவாலைத் தொடங்கு' };
 
-/** Presses a control, then waits until the quiz accepts another tap. */
+/** Presses a control, then waits for the double-tap timeout. */
 export async function pressAndWait(name: string | RegExp) {
   await press(name);
   await advanceTime(DOUBLE_TAP_TIMEOUT_MS);

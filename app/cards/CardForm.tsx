@@ -54,6 +54,10 @@ export function CardForm({ cardId, initialDraft }: CardFormProps): ReactElement 
         placeholder={CARD_STRINGS.frontPlaceholder}
         value={front}
         onChangeText={setFront}
+        // On a small phone, the keyboard hides the second field.
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => backRef.current?.focus()}
         maxLetters={CARD_SIDE_MAX_LETTERS}
         isSubmitted={isSubmitted}
       />

@@ -55,6 +55,7 @@ test('review', async ({ app }) => {
   await gradeNextCard(app, /^மீண்டும்/);
   await gradeNextCard(app, /^கடினம்/);
   await gradeNextCard(app, /^தெரியும்/);
+  await expect(app.page.getByRole('heading', { name: 'பயிற்சி முடிந்தது!' })).toBeVisible();
   await app.capture('card-review-summary');
   await app.press('முந்தைய மதிப்பீட்டைத் திரும்பப் பெறு');
   await app.capture('card-review-back');

@@ -7,6 +7,7 @@ import { advanceTime } from '@/test/clock';
 import { silenceErrorLog } from '@/test/console';
 import { setWindow } from '@/test/device';
 import { buildStudyCard } from '@/test/factories/studyCards';
+import { pressAndWait } from '@/test/quiz';
 import { press } from '@/test/renderApp';
 
 const FIRST_CARD = buildStudyCard();
@@ -20,12 +21,6 @@ async function startReview(cards = [FIRST_CARD, SECOND_CARD], settings = {}) {
   const app = await openCards(cards, settings);
   await press('பயிற்சியைத் தொடங்கு');
   return app;
-}
-
-/** Presses a control and waits out the double-tap timeout. */
-async function pressAndWait(name: string | RegExp) {
-  await press(name);
-  await advanceTime(300);
 }
 
 async function gradeCurrentCard(grade: RegExp) {

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { FlatList, TextInput } from 'react-native';
 
 import { findArticle } from '@/content/articles';
 import { openCards } from '@/test/cards';
 import { advanceTime, flushUpdates } from '@/test/clock';
 import { silenceErrorLog } from '@/test/console';
-import { setAppState } from '@/test/device';
+import { resumeAppAt } from '@/test/device';
 import { buildCardReview, buildStudyCard } from '@/test/factories/studyCards';
 import { press, typeText } from '@/test/renderApp';
 
@@ -21,12 +21,6 @@ async function fillNewCard(front: string, back: string) {
   await press('புதிய அட்டை');
   await typeText('கேள்வி', front);
   await typeText('விடை', back);
-}
-
-async function resumeAt(instant: string) {
-  await setAppState('background');
-  jest.setSystemTime(new Date(instant));
-  await setAppState('active');
 }
 
 test('acceptance 1: Cards shows an empty state on a fresh install', async () => {
@@ -59,7 +53,7 @@ describe('the due panel', () => {
   test('counts a card that became due in the background', async () => {
     await openCards([CARD]);
 
-    await resumeAt('2027-07-20T07:00:00+05:30');
+    await resumeAppAt('2027-07-20T07:00:00+05:30');
 
     expect(screen.getByText('1 அட்டை')).toBeOnTheScreen();
   });
@@ -67,7 +61,7 @@ describe('the due panel', () => {
   test('stops counting a card when the clock is set back a day', async () => {
     await openCards([buildStudyCard()]);
 
-    await resumeAt('2027-07-14T10:00:00+05:30');
+    await resumeAppAt('2027-07-14T10:00:00+05:30');
 
     expect(screen.getByText('அடுத்த பயிற்சி: நாளை')).toBeOnTheScreen();
   });
@@ -85,6 +79,15 @@ describe('the editor', () => {
     expect(await db.selectRows('studyCards')).toMatchObject([
       { front: 'எந்த ஆண்டு?', back: '1956', articleId: 'midday-meals', dueDate: '2027-07-15' },
     ]);
+  });
+
+  test("moves from the front to the back with the keyboard's Next key", async () => {
+    await openCards([]);
+    await press('புதிய அட்டை');
+
+    fireEvent(screen.getByLabelText('கேள்வி'), 'submitEditing');
+
+    expect(TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label']).toBe('விடை');
   });
 
   test('accepts 300 letters of two code points each', async () => {
