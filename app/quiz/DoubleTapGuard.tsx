@@ -1,32 +1,31 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/utils/useActionLock';
 
 /**
- * Ignores touches just after mounting and after `layoutKey` changes, so that the second tap of a
- * double tap cannot press the control that the first tap revealed.
+ * Keeps touches from `children` just after mounting, so that the second tap of a double tap cannot
+ * press a control that the first tap revealed. An enclosing scroll view still receives them.
  */
 export function DoubleTapGuard({
-  layoutKey = '',
+  style,
   children,
-}: PropsWithChildren<{ layoutKey?: string }>): ReactElement {
-  const [unlockedKey, setUnlockedKey] = useState<string>();
+}: Pick<ViewProps, 'style' | 'children'>): ReactElement {
+  const [isLocked, setIsLocked] = useState(true);
 
   useEffect(() => {
-    const timer = setTimeout(() => setUnlockedKey(layoutKey), DOUBLE_TAP_TIMEOUT_MS);
+    const timer = setTimeout(() => setIsLocked(false), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [layoutKey]);
+  }, []);
 
-  // A collapsable view is flattened while unlocked, so each lock would reparent its native children.
+  // Unlocking would flatten a collapsable view and reparent its native children.
   return (
-    <View collapsable={false} style={[styles.fill, unlockedKey !== layoutKey && styles.locked]}>
+    <View collapsable={false} style={[style, isLocked && styles.locked]}>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   locked: { pointerEvents: 'none' },
 });

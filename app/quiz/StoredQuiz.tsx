@@ -7,7 +7,8 @@ import { PendingScreen } from '@/components/PendingScreen';
 import { QUIZ_STRINGS } from '@/constants/strings/quiz';
 import { QUESTIONS } from '@/content/questions';
 import { listQuizItems } from '@/domain/quiz';
-import { useAnswerQuestion, useLatestQuiz } from '@/hooks/useQuizzes';
+import { useIsPastDeadline } from '@/hooks/useQuizClock';
+import { useAnswerQuestion, useLatestQuiz, useReconcileTimedQuiz } from '@/hooks/useQuizzes';
 import { type QuizMode, UNANSWERED } from '@/types/quiz';
 
 /** Runs the started quiz of `mode`, storing each answer, and then opens its result. */
@@ -15,7 +16,10 @@ export function StoredQuiz({ mode }: { mode: QuizMode }): ReactElement {
   const navigation = useNavigation();
   const quiz = useLatestQuiz(mode);
   const { mutate: answerQuestion } = useAnswerQuestion();
+  const { mutate: reconcileTimedQuiz } = useReconcileTimedQuiz();
   const [isResultRequested, setIsResultRequested] = useState(false);
+  const activeQuiz = quiz && 'startedAt' in quiz ? quiz : null;
+  const isPastDeadline = useIsPastDeadline(activeQuiz);
 
   // The last answer's feedback stays until the user leaves it, but a timeout ends the quiz at once.
   useEffect(() => {
@@ -30,11 +34,12 @@ export function StoredQuiz({ mode }: { mode: QuizMode }): ReactElement {
   return (
     <QuestionView
       items={listQuizItems(quiz, QUESTIONS)}
-      timer={mode === 'timed' && 'startedAt' in quiz && <Countdown startedAt={quiz.startedAt} />}
+      timer={activeQuiz?.mode === 'timed' && <Countdown startedAt={activeQuiz.startedAt} />}
+      isTimedOut={isPastDeadline}
       onAnswer={(questionIndex, optionIndex) =>
         answerQuestion({ mode, questionIndex, optionIndex })
       }
-      onFinish={() => setIsResultRequested(true)}
+      onFinish={() => (isPastDeadline ? reconcileTimedQuiz() : setIsResultRequested(true))}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 
 import { TIME_LIMIT_SECONDS } from '@/domain/quiz';
-import { useElapsedSeconds } from '@/hooks/useElapsedSeconds';
+import { useElapsedSeconds } from '@/hooks/useQuizClock';
 import { useActiveTimedQuiz, useReconcileTimedQuiz } from '@/hooks/useQuizzes';
 
 /** Finishes the active timed quiz at its deadline, whichever screen is showing. */

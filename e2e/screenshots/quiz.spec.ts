@@ -96,6 +96,15 @@ test('failed start', async ({ app }) => {
   await app.capture('quiz-start-failed');
 });
 
+test('failed write at the deadline', async ({ app, page }) => {
+  await openHub(app, { failSql: 'DELETE FROM activeQuizzes' });
+  await app.press('நேரச் சவாலைத் தொடங்கு');
+  await answerQuestions(app, [0]);
+  await page.clock.setFixedTime(Date.now() + 120_000);
+  await expect(page.getByText('நேரம் முடிந்தது')).toBeVisible();
+  await app.capture('quiz-finish-failed');
+});
+
 test('achievements', async ({ app }) => {
   await app.open();
   await app.openMenuEntry('பதக்கங்கள்');

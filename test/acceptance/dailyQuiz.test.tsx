@@ -6,7 +6,7 @@ import { updateSettings } from '@/database/commands/updateSettings';
 import { advanceTime } from '@/test/clock';
 import { silenceErrorLog } from '@/test/console';
 import { createTestDatabase } from '@/test/database';
-import { setAppState, setWindow } from '@/test/device';
+import { resumeAppAt, setWindow } from '@/test/device';
 import { buildAttemptRow } from '@/test/factories/quiz';
 import {
   answerQuestions,
@@ -30,12 +30,6 @@ async function renderHubAfterAttempt(date) {
   const db = await createTestDatabase();
   await db.insertRows('quizAttempts', [buildAttemptRow({ date, score: 3 })]);
   await renderQuizHub({ db });
-}
-
-async function resumeAppAt(localTime) {
-  await setAppState('background');
-  jest.setSystemTime(new Date(localTime));
-  await setAppState('active');
 }
 
 async function selectAnswers(db) {
@@ -135,6 +129,16 @@ describe('day rollover', () => {
     expect(screen.getByRole('button', START_BUTTON)).toBeOnTheScreen();
   });
 
+  test('a quiz left open overnight can be finished for its own date', async () => {
+    const { db } = await renderStartedQuiz('daily');
+    await answerQuestions(['correct', 'incorrect']);
+
+    await resumeAppAt('2027-07-16T07:00:00');
+    await answerQuestions(['correct', 'correct', 'correct']);
+
+    expect(await db.selectRows('quizAttempts')).toMatchObject([{ date: '2027-07-15', score: 4 }]);
+  });
+
   test('Home offers the next quiz on resuming the next morning', async () => {
     await renderHubAfterAttempt('2027-07-15');
     await press('பின் செல்');
@@ -193,6 +197,15 @@ describe('a double tap', () => {
 
     expect((await selectAnswers(db)).slice(1)).toEqual([-1, -1, -1, -1]);
   });
+});
+
+test('Close works immediately after an answer', async () => {
+  await renderStartedQuiz('daily');
+  await press(getOptionLabel(0));
+
+  await press('மூடு');
+
+  expect(screen.getByRole('button', { name: 'தொடர்ந்து விடையளி' })).toBeOnTheScreen();
 });
 
 describe('a failed write', () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime } from '@/test/clock';
+import { silenceErrorLog } from '@/test/console';
 import { TEST_NOW } from '@/test/database';
 import { setAppState } from '@/test/device';
 import {
@@ -101,6 +102,36 @@ test('the last 15 s are announced', async () => {
   await advanceTime(105_000);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('இன்னும் 15 வினாடிகள்');
+});
+
+describe('after the write at the deadline has failed', () => {
+  let db;
+  beforeEach(async () => {
+    silenceErrorLog();
+    ({ db } = await renderStartedQuiz('timed'));
+    await answerQuestions(['correct']);
+    db.failStatements(/INSERT INTO quizAttempts/);
+    await advanceTime(120_000);
+    db.clearFaults();
+  });
+
+  test('the failure is reported', () => {
+    expect(screen.getByText(/^சேமிக்க முடியவில்லை/)).toBeOnTheScreen();
+  });
+
+  test('the result button retries the write', async () => {
+    await press('முடிவைப் பார்');
+
+    expect(screen.getByLabelText('மதிப்பெண் 10க்கு 1')).toBeOnTheScreen();
+  });
+
+  test('the hub starts a new quiz and stores the expired one', async () => {
+    await press('மூடு');
+
+    await press('நேரச் சவாலைத் தொடங்கு');
+
+    expect(await db.selectRows('quizAttempts')).toMatchObject([{ score: 1, durationSec: 120 }]);
+  });
 });
 
 describe('after the clock is set back an hour', () => {

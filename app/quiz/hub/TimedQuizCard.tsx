@@ -10,7 +10,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { RADII, SPACING } from '@/constants/layout';
 import { QUIZ_STRINGS } from '@/constants/strings/quiz';
 import { getRemainingSeconds, QUESTION_COUNTS, TIME_LIMIT_SECONDS } from '@/domain/quiz';
-import { useElapsedSeconds } from '@/hooks/useElapsedSeconds';
+import { useElapsedSeconds, useIsPastDeadline } from '@/hooks/useQuizClock';
 import type { ActiveQuiz } from '@/types/quiz';
 
 interface TimedQuizCardProps {
@@ -20,6 +20,8 @@ interface TimedQuizCardProps {
 
 export function TimedQuizCard({ activeQuiz, bestScore }: TimedQuizCardProps): ReactElement {
   const navigation = useNavigation();
+  const isPastDeadline = useIsPastDeadline(activeQuiz);
+  const isResumable = activeQuiz !== null && !isPastDeadline;
   return (
     <GradientPanel style={styles.panel}>
       <IconHeading
@@ -34,10 +36,10 @@ export function TimedQuizCard({ activeQuiz, bestScore }: TimedQuizCardProps): Re
           text={QUIZ_STRINGS.formatBestScore(bestScore, QUESTION_COUNTS.timed)}
         />
       )}
-      {activeQuiz && <RemainingTimeRow startedAt={activeQuiz.startedAt} />}
+      {isResumable && <RemainingTimeRow startedAt={activeQuiz.startedAt} />}
       <Button
         variant="accent"
-        label={activeQuiz ? QUIZ_STRINGS.resumeTimed : QUIZ_STRINGS.startTimed}
+        label={isResumable ? QUIZ_STRINGS.resumeTimed : QUIZ_STRINGS.startTimed}
         onPress={() => navigation.navigate('Quiz', { mode: 'timed' })}
       />
     </GradientPanel>

@@ -10,8 +10,14 @@ export function BottomPanel({ children }: PropsWithChildren): ReactElement {
   const { colors, outline } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const insetStyle = { marginBottom: -bottom, paddingBottom: bottom + SPACING.md };
+  // In the dark theme, only a border separates the panel from the options that scroll under it.
+  const borderStyle = {
+    borderColor: colors.border,
+    borderWidth: Math.max(outline.borderWidth, 1),
+    borderBottomWidth: 0,
+  };
   return (
-    <View style={[outline, styles.panel, insetStyle, { backgroundColor: colors.surface }]}>
+    <View style={[styles.panel, borderStyle, insetStyle, { backgroundColor: colors.surface }]}>
       {children}
     </View>
   );
@@ -25,7 +31,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.lg,
     borderTopLeftRadius: RADII.feature,
     borderTopRightRadius: RADII.feature,
-    borderBottomWidth: 0,
     boxShadow: SHADOWS.floating,
   },
 });

@@ -1,10 +1,10 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { formatDuration } from '@/app/quiz/formatting';
 import { HeaderPill } from '@/components/HeaderPill';
 import { QUIZ_STRINGS } from '@/constants/strings/quiz';
 import { getRemainingSeconds } from '@/domain/quiz';
-import { useElapsedSeconds } from '@/hooks/useElapsedSeconds';
+import { useElapsedSeconds } from '@/hooks/useQuizClock';
 import { useAnnouncement } from '@/utils/useAnnouncement';
 
 const WARNING_SECONDS = 15;

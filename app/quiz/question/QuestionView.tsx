@@ -14,12 +14,14 @@ import { OptionButton } from '@/app/quiz/question/OptionButton';
 import { ProgressSegments } from '@/app/quiz/question/ProgressSegments';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { FittedText } from '@/components/FittedText';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SPACING } from '@/constants/layout';
 import { QUIZ_STRINGS } from '@/constants/strings/quiz';
 import { useTheme } from '@/context/ThemeContext';
 import { type QuizItem, UNANSWERED } from '@/types/quiz';
+import { scrollAfterLayout } from '@/utils/scrollAfterLayout';
 import { useAnnouncement } from '@/utils/useAnnouncement';
 
 /** Below this window height, divided by the text scale, fixed feedback would hide the options. */
@@ -28,6 +30,8 @@ const MIN_FIXED_FEEDBACK_HEIGHT = 600;
 interface QuestionViewProps {
   items: readonly QuizItem[];
   timer?: ReactNode;
+  /** Replaces the feedback and the next question with a button that calls `onFinish`. */
+  isTimedOut?: boolean;
   onAnswer: (questionIndex: number, optionIndex: number) => void;
   onFinish: () => void;
 }
@@ -36,6 +40,7 @@ interface QuestionViewProps {
 export function QuestionView({
   items,
   timer,
+  isTimedOut = false,
   onAnswer,
   onFinish,
 }: QuestionViewProps): ReactElement {
@@ -55,22 +60,21 @@ export function QuestionView({
 
   function scrollToFeedback({ nativeEvent }: LayoutChangeEvent): void {
     const y = nativeEvent.layout.y - SPACING.md;
-    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    scrollAfterLayout(scrollRef, { y, animated: !isMotionReduced });
   }
 
   return (
-    <DoubleTapGuard layoutKey={`${questionIndex}:${isAnswered}`}>
-      <Screen
-        isModal
-        title={QUIZ_STRINGS.formatQuestionNumber(questionIndex + 1, items.length)}
-        headerActions={timer}
-      >
-        {/* tabIndex lets a keyboard scroll once the options are disabled. */}
-        <ScreenScrollView key={questionIndex} ref={scrollRef}>
-          <ProgressSegments items={items} currentIndex={questionIndex} />
-          <AppText role="heading" variant="heading" style={styles.prompt}>
-            {promptTa}
-          </AppText>
+    <Screen
+      isModal
+      title={QUIZ_STRINGS.formatQuestionNumber(questionIndex + 1, items.length)}
+      headerActions={timer}
+    >
+      <ScreenScrollView key={questionIndex} ref={scrollRef}>
+        <ProgressSegments items={items} currentIndex={questionIndex} />
+        <FittedText role="heading" variant="heading" style={styles.prompt} weight="bold">
+          {promptTa}
+        </FittedText>
+        <DoubleTapGuard style={styles.options}>
           {options.map((option, optionIndex) => (
             <OptionButton
               key={option}
@@ -79,26 +83,37 @@ export function QuestionView({
               onPress={() => onAnswer(questionIndex, optionIndex)}
             />
           ))}
-          {isAnswered && !isFeedbackFixed && (
-            <View onLayout={scrollToFeedback}>
-              <AnswerFeedback item={item} />
-            </View>
-          )}
-        </ScreenScrollView>
-        {isAnswered && (
-          <BottomPanel>
-            {isFeedbackFixed && <AnswerFeedback item={item} />}
+        </DoubleTapGuard>
+        {isAnswered && !isFeedbackFixed && (
+          <View onLayout={scrollToFeedback}>
+            <AnswerFeedback item={item} />
+          </View>
+        )}
+      </ScreenScrollView>
+      {isTimedOut && (
+        <BottomPanel>
+          <AppText variant="label" weight="bold" color="error">
+            {QUIZ_STRINGS.timedOut}
+          </AppText>
+          <Button label={QUIZ_STRINGS.showResult} onPress={onFinish} />
+        </BottomPanel>
+      )}
+      {isAnswered && !isTimedOut && (
+        <BottomPanel>
+          {isFeedbackFixed && <AnswerFeedback item={item} />}
+          <DoubleTapGuard>
             <Button
               label={isLastQuestion ? QUIZ_STRINGS.showResult : QUIZ_STRINGS.nextQuestion}
               onPress={isLastQuestion ? onFinish : () => setQuestionIndex(questionIndex + 1)}
             />
-          </BottomPanel>
-        )}
-      </Screen>
-    </DoubleTapGuard>
+          </DoubleTapGuard>
+        </BottomPanel>
+      )}
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   prompt: { marginVertical: SPACING.sm },
+  options: { gap: SPACING.md },
 });

@@ -1,5 +1,5 @@
-import { type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { DoubleTapGuard } from '@/app/quiz/DoubleTapGuard';
 import { IconHeading } from '@/app/quiz/IconHeading';
@@ -47,7 +47,7 @@ export function ResultView({ title, summary, items, onDone }: ResultViewProps): 
   );
 
   return (
-    <DoubleTapGuard>
+    <>
       <HeroStatusBar />
       <ScrollView bounces={false} tabIndex={0}>
         <ResultHeader
@@ -55,7 +55,7 @@ export function ResultView({ title, summary, items, onDone }: ResultViewProps): 
           summary={summary}
           isTimedOut={items.some(({ answer }) => answer === UNANSWERED)}
         />
-        <View style={SCREEN_CONTENT}>
+        <DoubleTapGuard style={SCREEN_CONTENT}>
           <ResultFigures summary={summary} />
           {isLargeText && addCardsButton}
           {score === questionCount && (
@@ -77,13 +77,15 @@ export function ResultView({ title, summary, items, onDone }: ResultViewProps): 
           {missedItems.map((item) => (
             <MissedQuestionCard key={item.question.id} item={item} />
           ))}
-        </View>
+        </DoubleTapGuard>
       </ScrollView>
-      <ScreenFooter>
-        {!isLargeText && addCardsButton}
-        <Button label={COMMON_STRINGS.done} onPress={onDone} />
-      </ScreenFooter>
-    </DoubleTapGuard>
+      <DoubleTapGuard>
+        <ScreenFooter>
+          {!isLargeText && addCardsButton}
+          <Button label={COMMON_STRINGS.done} onPress={onDone} />
+        </ScreenFooter>
+      </DoubleTapGuard>
+    </>
   );
 }
 

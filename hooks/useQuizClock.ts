@@ -2,7 +2,8 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
-import { getElapsedSeconds } from '@/domain/quiz';
+import { getElapsedSeconds, isPastDeadline } from '@/domain/quiz';
+import type { ActiveQuiz } from '@/types/quiz';
 
 /** Shorter than a second, so that a late timer callback skips no displayed value. */
 const POLL_INTERVAL_MS = 250;
@@ -21,4 +22,13 @@ function subscribeToClock(onChange: () => void): () => void {
 export function useElapsedSeconds(startedAt: string): number {
   const { getNow } = useServices();
   return useSyncExternalStore(subscribeToClock, () => getElapsedSeconds(startedAt, getNow()));
+}
+
+/** An active quiz is past its deadline until the write that finishes it succeeds. */
+export function useIsPastDeadline(quiz: ActiveQuiz | null): boolean {
+  const { getNow } = useServices();
+  return useSyncExternalStore(
+    subscribeToClock,
+    () => quiz !== null && isPastDeadline(quiz, getNow()),
+  );
 }
