@@ -15,6 +15,7 @@ async function answerQuestion({ page }: AppDriver, offset: number) {
   const prompt = await page.getByRole('heading').last().textContent();
   const { correctIndex } = QUESTIONS.find(({ promptTa }) => promptTa === prompt);
   await options.nth((correctIndex + offset) % 4).tap();
+  await expect(options).toHaveCount(0);
 }
 
 async function answerQuestions(app: AppDriver, offsets: number[]) {
@@ -63,6 +64,7 @@ test('timed quiz', async ({ app, page }) => {
   await app.capture('quiz-hub-in-progress');
   await page.clock.setFixedTime(startedAt + 111_000);
   await app.press('நேரச் சவாலைத் தொடர்');
+  await expect(page.getByRole('timer')).toBeVisible();
   await app.capture('quiz-time-warning');
   await page.clock.setFixedTime(startedAt + 120_000);
   await expect(page.getByText('நேரம் முடிந்தது')).toBeVisible();
