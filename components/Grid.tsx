@@ -14,19 +14,27 @@ interface GridProps {
   gap?: number;
 }
 
-/** Equal columns across the content width. A child with `flexGrow: 1` fills its row's height. */
-export function Grid({
+/** Returns how many columns fit across the content width at the current text scale. */
+export function useColumnCount({
   maxColumns,
   minCellWidth,
   maxScale = Infinity,
   gap = SPACING.md,
-  children,
-}: PropsWithChildren<GridProps>): ReactElement {
+}: GridProps): number {
   const { textScale } = useTheme();
   const { width } = useWindowDimensions();
   const contentWidth = Math.min(width, CONTENT_COLUMN.maxWidth) - 2 * SPACING.screen;
   const cellWidth = minCellWidth * Math.min(textScale, maxScale);
-  const columnCount = clamp(Math.floor((contentWidth + gap) / (cellWidth + gap)), 1, maxColumns);
+  return clamp(Math.floor((contentWidth + gap) / (cellWidth + gap)), 1, maxColumns);
+}
+
+/** Equal columns across the content width. A child with `flexGrow: 1` fills its row's height. */
+export function Grid({
+  gap = SPACING.md,
+  children,
+  ...gridProps
+}: PropsWithChildren<GridProps>): ReactElement {
+  const columnCount = useColumnCount({ ...gridProps, gap });
   const cells = Children.toArray(children);
 
   return (

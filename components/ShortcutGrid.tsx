@@ -3,12 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Grid } from '@/components/Grid';
+import { Grid, useColumnCount } from '@/components/Grid';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/constants/layout';
-import { useTheme } from '@/context/ThemeContext';
+
+const COLUMN_COUNT = 3;
+/** Fits the longest word of a label, at 100 % text. */
+const MIN_TILE_WIDTH = 93;
 
 export interface Shortcut {
   icon: IconName;
@@ -22,23 +25,25 @@ interface ShortcutGridProps {
   isRaised?: boolean;
 }
 
+/** Three columns of shortcuts, or a list where three do not fit. */
 export function ShortcutGrid({ shortcuts, isRaised = false }: ShortcutGridProps): ReactElement {
-  const { isLargeText } = useTheme();
+  const cellLayout = { minCellWidth: MIN_TILE_WIDTH, gap: isRaised ? SPACING.md : 0 };
+  const isList = useColumnCount({ ...cellLayout, maxColumns: COLUMN_COUNT }) < COLUMN_COUNT;
   const Container = isRaised ? Card : Touchable;
   return (
-    <Grid maxColumns={isLargeText ? 1 : 3} minCellWidth={90}>
+    <Grid {...cellLayout} maxColumns={isList ? 1 : COLUMN_COUNT}>
       {shortcuts.map(({ icon, label, onPress }) => (
         <Container
           key={label}
           aria-label={label}
           onPress={onPress}
-          style={[styles.tile, isLargeText && styles.horizontal]}
+          style={[styles.tile, isList && styles.horizontal]}
         >
           <IconTile name={icon} />
           <AppText
             variant="caption"
             weight="semibold"
-            align={isLargeText ? 'left' : 'center'}
+            align={isList ? 'left' : 'center'}
             style={styles.label}
           >
             {label}

@@ -12,6 +12,9 @@ import { HOME_STRINGS } from '@/constants/strings/home';
 import { ARTICLES } from '@/content/articles';
 import { getCategory } from '@/content/categories';
 
+/** Keeps the longest word of the title on one line of a 320 dp screen. */
+const MAX_TITLE_SCALE = 1.8;
+
 export function FirstArticleCard(): ReactElement | null {
   const navigation = useNavigation();
   const [article] = ARTICLES;
@@ -24,7 +27,7 @@ export function FirstArticleCard(): ReactElement | null {
         <AppText variant="caption" weight="semibold" color="primary">
           {`${getCategory(article.categoryId).nameTa} · ${COMMON_STRINGS.formatMinutes(article.readMinutes)}`}
         </AppText>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="heading" maxScale={MAX_TITLE_SCALE}>
           {article.titleTa}
         </AppText>
         <Button

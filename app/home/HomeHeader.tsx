@@ -27,7 +27,7 @@ export function HomeHeader({ streak }: { streak?: ReadingStreak }): ReactElement
             role="heading"
             variant="title"
             color="onHeader"
-            maxScale={MAX_BAR_TEXT_SCALE}
+            maxScale={1}
             style={styles.title}
           >
             {COMMON_STRINGS.appName}
@@ -64,8 +64,14 @@ export function HomeHeader({ streak }: { streak?: ReadingStreak }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginRight: -SPACING.md,
+  },
+  title: { flexGrow: 1 },
   streak: {
     flexDirection: 'row',
     alignItems: 'center',

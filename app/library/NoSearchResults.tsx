@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
   },
 });
