@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
 import { RADII, SPACING } from '@/constants/layout';
@@ -10,43 +11,62 @@ import { ANNOTATION_STRINGS } from '@/constants/strings/annotations';
 import { useTheme } from '@/context/ThemeContext';
 import type { Note } from '@/types/annotations';
 
-const MAX_LINE_COUNT = 6;
-
 interface NoteBubbleProps {
   note: Note;
-  onPress: () => void;
+  numberOfLines?: number;
+  /** By default a press opens the editor. With `onPress`, a separate button opens it. */
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-/** A note inside a list card, with the button that opens its editor. */
-export function NoteBubble({ note, onPress }: NoteBubbleProps): ReactElement {
+/** A note below its paragraph or passage. */
+export function NoteBubble({
+  note,
+  numberOfLines = 6,
+  onPress,
+  style,
+}: NoteBubbleProps): ReactElement {
   const navigation = useNavigation();
   const { colors, outline, isLargeText } = useTheme();
-  const backgroundColor = colors.surfaceVariant;
+  const backgroundColor = colors.accentContainer;
+  const openEditor = (): void => navigation.navigate('NoteEditor', { noteId: note.id });
   return (
-    <View style={[styles.bubble, !isLargeText && styles.horizontal, outline, { backgroundColor }]}>
+    <View style={[styles.bubble, outline, { backgroundColor }, style]}>
       <Touchable
         aria-label={`${ANNOTATION_STRINGS.kindNames.note}: ${note.text}`}
-        onPress={onPress}
-        style={[styles.text, !isLargeText && styles.besideButton]}
+        onPress={onPress ?? openEditor}
+        style={[styles.content, !isLargeText && styles.horizontal]}
       >
-        <AppText numberOfLines={MAX_LINE_COUNT}>{note.text}</AppText>
+        <View style={styles.icon}>
+          <Icon name="chatbox-ellipses" size={isLargeText ? 26 : 20} color="onAccentContainer" />
+        </View>
+        <AppText
+          numberOfLines={numberOfLines}
+          style={!isLargeText && [styles.text, onPress && styles.besideButton]}
+        >
+          {note.text}
+        </AppText>
       </Touchable>
-      <IconButton
-        icon="pencil"
-        size={isLargeText ? 26 : 18}
-        color="primary"
-        label={ANNOTATION_STRINGS.editNote}
-        onPress={() => navigation.navigate('NoteEditor', { noteId: note.id })}
-        style={isLargeText && styles.trailingButton}
-      />
+      {onPress && (
+        <IconButton
+          icon="pencil"
+          size={isLargeText ? 26 : 18}
+          color="onAccentContainer"
+          label={ANNOTATION_STRINGS.editNote}
+          onPress={openEditor}
+          style={styles.editButton}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bubble: { marginHorizontal: SPACING.md, marginBottom: SPACING.md, borderRadius: RADII.control },
-  horizontal: { flexDirection: 'row', alignItems: 'flex-start' },
-  text: { padding: SPACING.md },
-  besideButton: { flex: 1, paddingRight: 0 },
-  trailingButton: { alignSelf: 'flex-end' },
+  content: { gap: SPACING.sm, padding: SPACING.md },
+  horizontal: { flexDirection: 'row' },
+  icon: { paddingTop: 2 },
+  text: { flex: 1 },
+  besideButton: { marginRight: SPACING.xl },
+  editButton: { position: 'absolute', top: 0, right: 0 },
 });

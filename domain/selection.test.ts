@@ -15,23 +15,28 @@ const SELECTION = { paragraphIndex: 0, range: WORDS[1], dragAnchor: null };
 
 describe('dragging', () => {
   const dragged = { paragraphIndex: 0, range: { start: 3, end: 16 }, dragAnchor: WORDS[1] };
+  const drag = { type: 'drag', paragraphIndex: 0 };
 
   test('back towards the anchor shrinks the selection', () => {
-    expect(reduceSelection(dragged, { type: 'drag', word: WORDS[2] }).range).toEqual({
+    expect(reduceSelection(dragged, { ...drag, word: WORDS[2] }).range).toEqual({
       start: 3,
       end: 9,
     });
   });
 
   test('past the anchor selects backwards from it', () => {
-    expect(reduceSelection(dragged, { type: 'drag', word: WORDS[0] }).range).toEqual({
+    expect(reduceSelection(dragged, { ...drag, word: WORDS[0] }).range).toEqual({
       start: 0,
       end: 5,
     });
   });
 
   test('within one word keeps the same state', () => {
-    expect(reduceSelection(dragged, { type: 'drag', word: WORDS[4] })).toBe(dragged);
+    expect(reduceSelection(dragged, { ...drag, word: WORDS[4] })).toBe(dragged);
+  });
+
+  test('in another paragraph is ignored', () => {
+    expect(reduceSelection(dragged, { ...drag, paragraphIndex: 1, word: WORDS[0] })).toBe(dragged);
   });
 });
 

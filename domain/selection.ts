@@ -11,7 +11,7 @@ export interface Selection {
 
 export type SelectionAction =
   | { type: 'select'; paragraphIndex: number; range: TextRange; dragAnchor?: TextRange }
-  | { type: 'drag'; word: TextRange }
+  | { type: 'drag'; paragraphIndex: number; word: TextRange }
   | { type: 'end-drag' }
   | { type: 'tap'; paragraphIndex: number; word: TextRange; highlight?: TextRange }
   | { type: 'clear' };
@@ -25,6 +25,8 @@ export function reduceSelection(
       return createSelection(action.paragraphIndex, action.range, action.dragAnchor);
     case 'drag': {
       if (!selection?.dragAnchor) return selection;
+      // A second finger can start a selection in another paragraph while the first still drags.
+      if (selection.paragraphIndex !== action.paragraphIndex) return selection;
       const range = joinRanges([selection.dragAnchor, action.word]);
       return isSameRange(range, selection.range) ? selection : { ...selection, range };
     }

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -12,7 +12,8 @@ export const HEADER_HEIGHT = 400;
 export const PARAGRAPH_HEIGHT = 300;
 const FOOTER_HEIGHT = 500;
 const VIEWPORT_HEIGHT = 700;
-const WORD_WIDTH = 10;
+const WORD_WIDTH = 100;
+export const LINE_HEIGHT = 30;
 
 function fireLayout(element, height: number) {
   fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
@@ -38,8 +39,11 @@ export async function openArticle(articleId: string, layout = {}) {
   await layOutArticle(layout);
 }
 
-export async function scrollToParagraph(paragraphIndex: number) {
-  const y = HEADER_HEIGHT + paragraphIndex * PARAGRAPH_HEIGHT;
+export function scrollToParagraph(paragraphIndex: number) {
+  return scrollToOffset(HEADER_HEIGHT + paragraphIndex * PARAGRAPH_HEIGHT);
+}
+
+export async function scrollToOffset(y: number) {
   fireEvent.scroll(screen.getByTestId('article-scroll-view'), {
     nativeEvent: { contentOffset: { x: 0, y } },
   });
@@ -58,16 +62,34 @@ export function getWords(paragraphIndex: number) {
   });
 }
 
-/** Lays a paragraph out as one line, and fires a gesture that passes over `wordIndexes`. */
-async function fireWordGesture(gesture: string, paragraphIndex: number, wordIndexes: number[]) {
+export function listMarkedWordIndexes(paragraphIndex: number, backgroundColor: string) {
+  return getWords(paragraphIndex).flatMap((word, index) =>
+    StyleSheet.flatten(word.props.style).backgroundColor === backgroundColor ? [index] : [],
+  );
+}
+
+/** Reports a frame of `WORD_WIDTH` by `LINE_HEIGHT` for each word of a paragraph. */
+export function layOutWords(paragraphIndex: number, { wordsPerLine = Infinity } = {}) {
   getWords(paragraphIndex).forEach((word, index) => {
-    const layout = { x: index * WORD_WIDTH, y: 0, width: WORD_WIDTH, height: 30 };
+    const x = (index % wordsPerLine) * WORD_WIDTH;
+    const y = Math.floor(index / wordsPerLine) * LINE_HEIGHT;
+    const layout = { x, y, width: WORD_WIDTH, height: LINE_HEIGHT };
     fireEvent(word, 'layout', { nativeEvent: { layout } });
   });
-  const events = wordIndexes.map((index) => ({ state: State.ACTIVE, x: index * WORD_WIDTH, y: 0 }));
-  const handler = getByGestureTestId(`paragraph-${paragraphIndex}-${gesture}`);
-  await act(async () => fireGestureHandler(handler, events));
+}
+
+/** Fires a whole gesture. The first of `events` activates it, and the others update it. */
+export async function fireGesture(testId: string, events: object[]) {
+  const activeEvents = events.map((event) => ({ ...event, state: State.ACTIVE }));
+  await act(async () => fireGestureHandler(getByGestureTestId(testId), activeEvents));
   await flushUpdates();
+}
+
+/** Lays a paragraph out as one line, and fires a gesture that passes over `wordIndexes`. */
+function fireWordGesture(gesture: string, paragraphIndex: number, wordIndexes: number[]) {
+  layOutWords(paragraphIndex);
+  const events = wordIndexes.map((index) => ({ x: (index + 0.5) * WORD_WIDTH, y: 0 }));
+  return fireGesture(`paragraph-${paragraphIndex}-${gesture}`, events);
 }
 
 /** Long-presses `firstWordIndex` and drags to `lastWordIndex`. */

@@ -16,13 +16,17 @@ export const ArticleHeader = memo(function ArticleHeader({
 }: {
   article: Article;
 }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
+  const details = [
+    getCategory(article.categoryId).nameTa,
+    COMMON_STRINGS.formatMinutes(article.readMinutes),
+  ];
   return (
     <>
       <Cover scene={article.cover} style={styles.cover} />
       <View style={styles.text}>
         <AppText variant="caption" weight="semibold" color="primary">
-          {`${getCategory(article.categoryId).nameTa} · ${COMMON_STRINGS.formatMinutes(article.readMinutes)}`}
+          {details.join(isLargeText ? '\n' : ' · ')}
         </AppText>
         <AppText role="heading" variant="title">
           {article.titleTa}

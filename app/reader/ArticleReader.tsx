@@ -10,7 +10,9 @@ import { Paragraph } from '@/app/reader/Paragraph';
 import { ReaderToolbar } from '@/app/reader/ReaderToolbar';
 import { ReadingProgressLine } from '@/app/reader/ReadingProgressLine';
 import { ReadingSessionRecorder } from '@/app/reader/ReadingSessionRecorder';
+import { SelectionFocus } from '@/app/reader/selection/SelectionFocus';
 import { SelectionPanel } from '@/app/reader/selection/SelectionPanel';
+import { useToastSuspension } from '@/app/reader/selection/useToastSuspension';
 import { useTheme } from '@/context/ThemeContext';
 import { reduceSelection } from '@/domain/selection';
 import { useBackHandler } from '@/hooks/useBackHandler';
@@ -39,16 +41,24 @@ export function ArticleReader({
   const { colors } = useTheme();
   const [viewport] = useState(() => {
     const wordCounts = article.bodyTa.map((text) => splitWords(text).length);
-    return new ArticleViewport(wordCounts, startParagraph, storedPercent);
+    const [startRange] = matchRanges;
+    return new ArticleViewport({ wordCounts, startParagraph, startRange, storedPercent });
   });
+  const [selectionFocus] = useState(() => new SelectionFocus());
   const [selection, dispatchSelection] = useReducer(reduceSelection, null);
   const clearSelection = useCallback(() => dispatchSelection({ type: 'clear' }), []);
   const listen = useListen(article.bodyTa);
   const { pause: pauseListening, spokenSentence } = listen;
   const hasSelection = selection !== null;
 
+  function closePanel(): void {
+    selectionFocus.returnToParagraph();
+    clearSelection();
+  }
+
   useFocusEffect(useCallback(() => clearSelection, [clearSelection]));
-  useBackHandler(hasSelection || listen.isOpen, hasSelection ? clearSelection : listen.close);
+  useBackHandler(hasSelection || listen.isOpen, hasSelection ? closePanel : listen.close);
+  useToastSuspension(hasSelection);
 
   // Speech would scroll the selection out of view.
   useEffect(() => {
@@ -58,7 +68,7 @@ export function ArticleReader({
   function toggleListening(): void {
     if (selection) listen.start(selection.paragraphIndex, selection.range.start);
     else if (listen.isOpen) listen.close();
-    else listen.start(viewport.getState().topParagraph);
+    else listen.start(viewport.getState().topParagraph, viewport.getTopTextOffset());
     clearSelection();
   }
 
@@ -77,6 +87,7 @@ export function ArticleReader({
         }
         matchRanges={index === startParagraph ? matchRanges : []}
         viewport={viewport}
+        selectionFocus={selectionFocus}
         dispatchSelection={dispatchSelection}
       />
     );
@@ -98,13 +109,16 @@ export function ArticleReader({
         viewport={viewport}
         isScrollEnabled={!selection?.dragAnchor}
         renderParagraph={renderParagraph}
+        onLayoutReset={clearSelection}
       />
       {selection && !selection.dragAnchor && (
         <SelectionPanel
           article={article}
           annotations={annotations}
           selection={selection}
+          headingRef={selectionFocus.setPanelHeading}
           dispatch={dispatchSelection}
+          onClose={closePanel}
         />
       )}
       {!hasSelection && <ListenBar listen={listen} />}

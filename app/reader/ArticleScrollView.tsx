@@ -14,6 +14,8 @@ interface ArticleContentProps {
   article: Article;
   viewport: ArticleViewport;
   renderParagraph: (text: string, paragraphIndex: number) => ReactElement;
+  /** Called when a new width or text size moves every word. It must keep its identity. */
+  onLayoutReset: () => void;
 }
 
 export function ArticleScrollView({
@@ -40,7 +42,8 @@ export function ArticleScrollView({
       scrollEventThrottle={16}
       onLayout={(event) => viewport.setHeight('viewportHeight', getHeight(event))}
       onScroll={(event) => viewport.setScrollOffset(event.nativeEvent.contentOffset.y)}
-      onScrollBeginDrag={viewport.startTracking}
+      onScrollBeginDrag={viewport.startDrag}
+      onScrollEndDrag={viewport.flingDetector.startFling}
       style={{ opacity: isPositioned ? 1 : 0 }}
     >
       {/* Remounting makes every part report its layout again, even one whose size is unchanged. */}
@@ -49,11 +52,22 @@ export function ArticleScrollView({
   );
 }
 
-function ArticleContent({ article, viewport, renderParagraph }: ArticleContentProps): ReactElement {
+function ArticleContent({
+  article,
+  viewport,
+  renderParagraph,
+  onLayoutReset,
+}: ArticleContentProps): ReactElement {
   const mountedCount = useMountedCount(article.bodyTa.length, viewport.getState().topParagraph);
   const isFullyMounted = mountedCount >= article.bodyTa.length;
 
-  useLayoutEffect(() => () => viewport.resetLayout(), [viewport]);
+  useLayoutEffect(
+    () => () => {
+      viewport.resetLayout();
+      onLayoutReset();
+    },
+    [viewport, onLayoutReset],
+  );
 
   return (
     <View style={CONTENT_COLUMN}>

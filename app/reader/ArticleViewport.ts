@@ -1,12 +1,10 @@
-import type { WordLayout } from '@/app/reader/WordLayout';
 import {
-  type ArticleLayout,
-  getParagraphFrames,
-  getParagraphScrollOffset,
-  getPercentAbove,
-  getRevealOffset,
-  getTopParagraph,
-} from '@/domain/articleLayout';
+  ArticleMeasurements,
+  type ArticlePart,
+  type TextTarget,
+} from '@/app/reader/ArticleMeasurements';
+import { FlingDetector } from '@/app/reader/FlingDetector';
+import type { WordLayout } from '@/app/reader/WordLayout';
 import type { ReadingPosition } from '@/types/reading';
 import type { TextRange } from '@/types/text';
 
@@ -16,10 +14,13 @@ const OFFSET_TOLERANCE = 2;
 
 type ScrollTo = (y: number, isAnimated: boolean) => void;
 
-interface TextTarget {
-  paragraphIndex: number;
-  wordLayout: WordLayout;
-  range: TextRange;
+interface ViewportOptions {
+  wordCounts: readonly number[];
+  /** The paragraph to open at, or null for the cover. */
+  startParagraph: number | null;
+  /** Text of `startParagraph` to scroll on to, if the paragraph is too tall for it to be visible. */
+  startRange?: TextRange;
+  storedPercent: number;
 }
 
 export interface ViewportState {
@@ -31,38 +32,34 @@ export interface ViewportState {
 }
 
 /**
- * Tracks the Reader's layout and scroll offset outside React state, so that scrolling renders
- * nothing, and returns to the same paragraph after the text is laid out again.
+ * Tracks the Reader's scroll position outside React state, so that scrolling renders nothing, and
+ * returns to the same paragraph after the text is laid out again.
  */
 export class ArticleViewport {
+  readonly flingDetector = new FlingDetector();
+  private readonly measurements: ArticleMeasurements;
   private readonly listeners = new Set<() => void>();
   private scrollTo?: ScrollTo;
-  private layout: ArticleLayout;
   private state: ViewportState;
   private scrollOffset = 0;
   /** The paragraph to keep at the top, or null for the cover. */
   private anchorParagraph: number | null;
   /** Scroll events describe the user's position only while `tracking`. */
-  private phase: 'measuring' | 'scrolling' | 'tracking' = 'measuring';
+  private phase: 'measuring' | 'settling' | 'tracking' = 'measuring';
+  private furthestPercent: number;
   /** False after a jump past `furthestPercent`, until that point has been on screen. */
   private isContiguous = false;
-  private activeTarget: TextTarget | null = null;
-  private openingTarget: TextTarget | null = null;
+  private activeTarget?: TextTarget;
+  private startTarget?: TextTarget;
   private settleTimer?: ReturnType<typeof setTimeout>;
 
-  constructor(
-    private readonly wordCounts: readonly number[],
-    startParagraph: number | null,
-    private furthestPercent: number,
-  ) {
-    this.anchorParagraph =
-      startParagraph === null ? null : Math.min(startParagraph, wordCounts.length - 1);
-    this.layout = { paragraphHeights: wordCounts.map(() => undefined) };
-    this.state = {
-      isPositioned: startParagraph === null,
-      topParagraph: this.anchorParagraph ?? 0,
-      visiblePercent: 0,
-    };
+  constructor({ wordCounts, startParagraph, startRange, storedPercent }: ViewportOptions) {
+    const topParagraph = Math.min(startParagraph ?? 0, wordCounts.length - 1);
+    this.measurements = new ArticleMeasurements(wordCounts);
+    this.anchorParagraph = startParagraph === null ? null : topParagraph;
+    this.startTarget = startRange && { paragraphIndex: topParagraph, range: startRange };
+    this.furthestPercent = storedPercent;
+    this.state = { isPositioned: startParagraph === null, topParagraph, visiblePercent: 0 };
   }
 
   attachScrollView(scrollTo: ScrollTo): void {
@@ -81,45 +78,53 @@ export class ArticleViewport {
     percent: this.furthestPercent,
   });
 
+  getWordLayout(paragraphIndex: number): WordLayout {
+    return this.measurements.getWordLayout(paragraphIndex);
+  }
+
+  /** Returns where the top paragraph's visible text starts, or Infinity if only its notes show. */
+  getTopTextOffset(): number {
+    return this.measurements.getVisibleTextOffset(this.state.topParagraph, this.scrollOffset);
+  }
+
   /** Discards the content's measurements. Call it when the content is remounted at a new size. */
   resetLayout(): void {
     clearTimeout(this.settleTimer);
     this.phase = 'measuring';
-    this.layout = {
-      viewportHeight: this.layout.viewportHeight,
-      paragraphHeights: this.wordCounts.map(() => undefined),
-    };
+    this.measurements.clearContentHeights();
   }
 
   /** A height of 0 is reported for a screen that another covers, and is ignored. */
-  setHeight(part: 'viewportHeight' | 'headerHeight' | 'footerHeight', height: number): void {
+  setHeight(part: ArticlePart, height: number): void {
     if (height === 0) return;
-    this.layout[part] = height;
+    this.measurements.setHeight(part, height);
     this.applyLayout();
     if (part === 'viewportHeight') this.revealTarget(this.activeTarget);
   }
 
+  /** A note added or deleted above the top paragraph moves the offset, so the text stays still. */
   setParagraphHeight(paragraphIndex: number, height: number): void {
     if (height === 0) return;
-    this.layout.paragraphHeights[paragraphIndex] = height;
+    const heightChange = this.measurements.setParagraphHeight(paragraphIndex, height);
+    const isAboveViewport = paragraphIndex < this.state.topParagraph;
+    if (this.phase !== 'measuring' && isAboveViewport && heightChange !== 0) {
+      this.jumpTo(this.scrollOffset + heightChange);
+    }
     this.applyLayout();
   }
 
-  /** Gives the position to the user, even if the anchor has not been restored yet. */
-  startTracking = (): void => {
-    clearTimeout(this.settleTimer);
-    this.phase = 'tracking';
+  /** Gives the position to the user, unless the anchor has not been scrolled to yet. */
+  startDrag = (): void => {
+    if (this.phase === 'settling') this.startTracking();
   };
 
   setScrollOffset(scrollOffset: number): void {
+    this.flingDetector.recordScroll();
     // An unchanged offset keeps the anchor, which may be too near the end to reach the top.
     const hasMoved = Math.abs(scrollOffset - this.scrollOffset) > OFFSET_TOLERANCE;
     if (this.phase !== 'tracking' || !hasMoved) return;
     this.scrollOffset = scrollOffset;
-    const isAtCover = scrollOffset < (this.layout.headerHeight ?? Infinity) / 2;
-    this.anchorParagraph = isAtCover
-      ? null
-      : getTopParagraph(getParagraphFrames(this.layout), scrollOffset);
+    this.anchorParagraph = this.measurements.getTopParagraph(scrollOffset);
     this.updateState();
   }
 
@@ -128,28 +133,25 @@ export class ArticleViewport {
     this.activeTarget = target;
     this.revealTarget(target);
     return () => {
-      this.activeTarget = null;
+      this.activeTarget = undefined;
     };
   }
 
-  /** Scrolls to `target` once, if the start paragraph is too tall for it to be visible. */
-  showOnOpen(target: TextTarget): void {
-    if (!this.state.isPositioned) this.openingTarget = target;
+  private revealTarget(target: TextTarget | undefined): void {
+    if (!target || this.phase !== 'tracking') return;
+    const y = this.measurements.getRevealOffset(target, this.scrollOffset);
+    if (y !== null) this.scrollTo?.(y, true);
   }
 
-  private revealTarget(target: TextTarget | null): void {
-    if (!target || this.phase !== 'tracking') return;
-    const paragraph = getParagraphFrames(this.layout)[target.paragraphIndex];
-    const edges = target.wordLayout.getEdgeFrames(target.range);
-    if (!paragraph || !edges) return;
-    const y = getRevealOffset(
-      {
-        top: paragraph.top + edges.first.y,
-        height: edges.last.y + edges.last.height - edges.first.y,
-      },
-      { top: this.scrollOffset, height: this.layout.viewportHeight ?? 0 },
-    );
-    if (y !== null) this.scrollTo?.(y, true);
+  private jumpTo(scrollOffset: number): void {
+    this.scrollOffset = scrollOffset;
+    this.scrollTo?.(scrollOffset, false);
+  }
+
+  private startTracking(): void {
+    clearTimeout(this.settleTimer);
+    this.phase = 'tracking';
+    this.startTarget = undefined;
   }
 
   private applyLayout(): void {
@@ -158,31 +160,25 @@ export class ArticleViewport {
   }
 
   private restoreAnchor(): void {
-    const y =
-      this.anchorParagraph === null
-        ? 0
-        : getParagraphScrollOffset(this.layout, this.anchorParagraph);
+    const { anchorParagraph } = this;
+    const y = anchorParagraph === null ? 0 : this.measurements.getParagraphOffset(anchorParagraph);
     if (y === null) return;
     if (y === 0 && this.scrollOffset === 0) return this.startTracking();
 
-    this.phase = 'scrolling';
-    this.scrollOffset = y;
-    this.scrollTo?.(y, false);
+    this.phase = 'settling';
+    this.jumpTo(y);
     // onLayout precedes the native mount, so the first scroll may be clamped to the old height.
     this.settleTimer = setTimeout(() => {
-      this.scrollTo?.(y, false);
+      const target = this.activeTarget ?? this.startTarget;
+      this.jumpTo(this.scrollOffset);
       this.startTracking();
-      this.revealTarget(this.activeTarget ?? this.openingTarget);
-      this.openingTarget = null;
+      this.revealTarget(target);
     }, SCROLL_SETTLE_MS);
   }
 
   private updateState(): void {
-    const frames = getParagraphFrames(this.layout);
-    const bottomEdge = this.scrollOffset + (this.layout.viewportHeight ?? 0);
-    const visiblePercent = getPercentAbove(frames, this.wordCounts, bottomEdge);
-    this.isContiguous ||=
-      getPercentAbove(frames, this.wordCounts, this.scrollOffset) <= this.furthestPercent;
+    const { top, bottom: visiblePercent } = this.measurements.getEdgePercents(this.scrollOffset);
+    this.isContiguous ||= top <= this.furthestPercent;
     if (this.isContiguous) this.furthestPercent = Math.max(this.furthestPercent, visiblePercent);
 
     this.state = { isPositioned: true, topParagraph: this.anchorParagraph ?? 0, visiblePercent };

@@ -1,15 +1,15 @@
 import isDeepEqual from 'fast-deep-equal';
-import { type Dispatch, memo, type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type Dispatch, memo, type ReactElement, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ArticleViewport } from '@/app/reader/ArticleViewport';
-import { ParagraphNote } from '@/app/reader/ParagraphNote';
 import { SelectableText } from '@/app/reader/selection/SelectableText';
+import type { SelectionFocus } from '@/app/reader/selection/SelectionFocus';
 import { SelectionHandles } from '@/app/reader/selection/SelectionHandles';
 import { listTextMarks, type MarkSources } from '@/app/reader/textMarks';
 import { Word } from '@/app/reader/Word';
-import { WordLayout } from '@/app/reader/WordLayout';
 import { Icon } from '@/components/Icon';
+import { NoteBubble } from '@/components/NoteBubble';
 import { SPACING } from '@/constants/layout';
 import { READER_STRINGS } from '@/constants/strings/reader';
 import type { SelectionAction } from '@/domain/selection';
@@ -23,6 +23,7 @@ interface ParagraphProps extends MarkSources {
   notes: readonly Note[];
   isBookmarked: boolean;
   viewport: ArticleViewport;
+  selectionFocus: SelectionFocus;
   dispatchSelection: Dispatch<SelectionAction>;
 }
 
@@ -33,23 +34,19 @@ export const Paragraph = memo(function Paragraph({
   notes,
   isBookmarked,
   viewport,
+  selectionFocus,
   dispatchSelection,
   ...markSources
 }: ParagraphProps): ReactElement {
-  const { highlights, selection, spokenRange, matchRanges } = markSources;
+  const { highlights, selection, spokenRange } = markSources;
   const words = useMemo(() => splitWords(text), [text]);
-  const [wordLayout] = useState(() => new WordLayout());
+  const wordLayout = viewport.getWordLayout(paragraphIndex);
   const marks = listTextMarks(markSources);
 
   const activeRange = selection?.dragAnchor ? null : (selection?.range ?? spokenRange);
   useEffect(() => {
-    if (activeRange) return viewport.keepInView({ paragraphIndex, wordLayout, range: activeRange });
-  }, [viewport, paragraphIndex, wordLayout, activeRange]);
-
-  const [firstMatch] = matchRanges;
-  useEffect(() => {
-    if (firstMatch) viewport.showOnOpen({ paragraphIndex, wordLayout, range: firstMatch });
-  }, [viewport, paragraphIndex, wordLayout, firstMatch]);
+    if (activeRange) return viewport.keepInView({ paragraphIndex, range: activeRange });
+  }, [viewport, paragraphIndex, activeRange]);
 
   return (
     <>
@@ -57,7 +54,8 @@ export const Paragraph = memo(function Paragraph({
         text={text}
         paragraphIndex={paragraphIndex}
         highlights={highlights}
-        wordLayout={wordLayout}
+        viewport={viewport}
+        selectionFocus={selectionFocus}
         dispatch={dispatchSelection}
       >
         {words.map((word, wordIndex) => {
@@ -86,7 +84,7 @@ export const Paragraph = memo(function Paragraph({
         </View>
       )}
       {notes.map((note) => (
-        <ParagraphNote key={note.id} note={note} />
+        <NoteBubble key={note.id} note={note} numberOfLines={3} style={styles.note} />
       ))}
       {selection && (
         <SelectionHandles
@@ -101,4 +99,5 @@ export const Paragraph = memo(function Paragraph({
 
 const styles = StyleSheet.create({
   bookmark: { position: 'absolute', top: SPACING.lg, left: 2 },
+  note: { marginHorizontal: SPACING.screen, marginBottom: SPACING.sm },
 });

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { AppearanceSheet } from '@/app/reader/AppearanceSheet';
 import { ArticleMenuSheet } from '@/app/reader/ArticleMenuSheet';
@@ -8,8 +9,8 @@ import { IconButton } from '@/components/IconButton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { APPEARANCE_STRINGS } from '@/constants/strings/appearance';
 import { READER_STRINGS } from '@/constants/strings/reader';
-import { useToast } from '@/context/ToastContext';
 import { useToggleBookmark } from '@/hooks/useAnnotations';
+import { playHaptic } from '@/services/haptics';
 import type { Bookmark } from '@/types/annotations';
 
 type SheetName = 'appearance' | 'menu';
@@ -23,6 +24,13 @@ interface ReaderToolbarProps {
   onOpenSheet: () => void;
 }
 
+/** The icons show the result. A toast would cover the selection panel or replace an undo offer. */
+function confirmToggle({ isBookmarked }: { isBookmarked: boolean }): void {
+  const { bookmarkAdded, bookmarkRemoved } = READER_STRINGS;
+  playHaptic('selection');
+  AccessibilityInfo.announceForAccessibility(isBookmarked ? bookmarkAdded : bookmarkRemoved);
+}
+
 export function ReaderToolbar({
   articleId,
   bookmarks,
@@ -31,7 +39,6 @@ export function ReaderToolbar({
   onToggleListen,
   onOpenSheet,
 }: ReaderToolbarProps): ReactElement {
-  const { showToast } = useToast();
   const toggleBookmark = useToggleBookmark();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const paragraph = useViewportState(viewport, 'topParagraph');
@@ -40,11 +47,6 @@ export function ReaderToolbar({
   function openSheet(name: SheetName): void {
     onOpenSheet();
     setSheetName(name);
-  }
-
-  function confirmToggle(result: { isBookmarked: boolean }): void {
-    const { bookmarkAdded, bookmarkRemoved } = READER_STRINGS;
-    showToast({ message: result.isBookmarked ? bookmarkAdded : bookmarkRemoved });
   }
 
   return (

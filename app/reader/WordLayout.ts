@@ -13,6 +13,11 @@ export class WordLayout {
     return findWordAt(this.listFrames(), point);
   }
 
+  /** Returns the first word whose centre is below `y`. */
+  findWordBelow(y: number): TextRange | undefined {
+    return this.listFrames().find((frame) => frame.y + frame.height / 2 > y)?.word;
+  }
+
   getEdgeFrames(range: TextRange): ReturnType<typeof getEdgeFrames> {
     return getEdgeFrames(this.listFrames(), range);
   }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { THEMES } from '@/constants/themes';
 import { findArticle } from '@/content/articles';
@@ -10,8 +10,12 @@ import { engine } from '@/test/doubles/expoSpeech';
 import {
   getRequestedScrollOffset,
   getWords,
+  HEADER_HEIGHT,
   layOutArticle,
+  layOutWords,
+  LINE_HEIGHT,
   openArticle,
+  scrollToOffset,
   scrollToParagraph,
 } from '@/test/reader';
 import { closeApp, press, renderApp } from '@/test/renderApp';
@@ -57,6 +61,17 @@ test('Listen starts at the visible paragraph', async () => {
   expect(getQueuedTexts()).toEqual([SENTENCES_BY_PARAGRAPH[3][0]]);
 });
 
+test('Listen starts at the first visible sentence of a paragraph taller than the screen', async () => {
+  await renderApp({ services: { speech: createSpeechService() } });
+  await openArticle(ARTICLE.id, { paragraphHeight: 2000 });
+  layOutWords(0, { wordsPerLine: 1 });
+  await scrollToOffset(HEADER_HEIGHT + SENTENCES[0].split(' ').length * LINE_HEIGHT);
+
+  await press('கேள்');
+
+  expect(getQueuedTexts()).toEqual([SENTENCES[1]]);
+});
+
 test('the next sentence follows a finished one', async () => {
   await startListening();
 
@@ -75,8 +90,7 @@ test('only the spoken sentence is marked', async () => {
 
 test('the Reader scrolls to a spoken sentence that is off screen', async () => {
   await startListening({ paragraphIndex: 5 });
-  const layout = { x: 0, y: 0, width: 10, height: 30 };
-  getWords(5).forEach((word) => fireEvent(word, 'layout', { nativeEvent: { layout } }));
+  layOutWords(5);
   await scrollToParagraph(0);
 
   await press('அடுத்த வாக்கியம்');

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { THEMES } from '@/constants/themes';
 import { ARTICLES, findArticle } from '@/content/articles';
 import { createFakeAdSlot } from '@/dev/fakeAdSlot';
 import { advanceTime } from '@/test/clock';
@@ -8,11 +9,12 @@ import {
   getRequestedScrollOffset,
   HEADER_HEIGHT,
   layOutArticle,
+  listMarkedWordIndexes,
   openArticle,
   PARAGRAPH_HEIGHT,
   scrollToParagraph,
 } from '@/test/reader';
-import { closeApp, press, renderApp } from '@/test/renderApp';
+import { closeApp, press, renderApp, typeText } from '@/test/renderApp';
 
 const ARTICLE = findArticle('midday-meals');
 const LAST_PARAGRAPH = ARTICLE.bodyTa.length - 1;
@@ -150,6 +152,33 @@ describe('completion', () => {
 
     expect(await selectProgress(db)).toMatchObject({ percent: 100, lastParagraph: 1 });
   });
+});
+
+test('a search result opens with only the matched word marked', async () => {
+  const { bodyTa } = findArticle('dams-and-irrigation');
+  const paragraphIndex = bodyTa.findIndex((text) => text.includes('பரம்பிக்குளம்'));
+  const words = bodyTa[paragraphIndex].split(' ');
+  await renderApp();
+  await press('நூலகம்', 'tab');
+  await typeText('கட்டுரைகளில் தேடுக', 'பரம்பிக்குளம்');
+
+  await press(/^அணைகளும் பாசனமும்,/);
+
+  const markedIndexes = listMarkedWordIndexes(paragraphIndex, THEMES.light.colors.accent);
+  expect(markedIndexes.map((index) => words[index])).toEqual(['பரம்பிக்குளம்,']);
+});
+
+test('two Readers of one article on the stack count reading time once', async () => {
+  const { db } = await renderApp();
+  await openArticle(ARTICLE.id);
+  await press('அடையாளம்', 'switch');
+  await press('மேலும்');
+  await press('இந்தக் கட்டுரையின் குறிப்புகள்');
+  await press(/^அடையாளம், /);
+
+  await advanceTime(60_000);
+
+  expect(await selectProgress(db)).toMatchObject({ minutesRead: 1 });
 });
 
 test('background time adds no reading minutes', async () => {

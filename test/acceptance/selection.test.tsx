@@ -184,15 +184,3 @@ describe('a plain selection', () => {
     expect(screen.getByLabelText(TEXT)).toBeOnTheScreen();
   });
 });
-
-test('a screen reader highlights a sentence through the actions of its paragraph', async () => {
-  const { db } = await renderApp();
-  await openArticle('midday-meals');
-
-  fireEvent(screen.getByLabelText(TEXT), 'accessibilityAction', {
-    nativeEvent: { actionName: 'sentence-0' },
-  });
-  await press('பச்சை', 'radio');
-
-  expect(await db.selectRows('highlights')).toMatchObject([{ excerpt: FIRST_SENTENCE }]);
-});

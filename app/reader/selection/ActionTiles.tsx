@@ -9,8 +9,10 @@ import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/constants/layout';
 import { READER_STRINGS } from '@/constants/strings/reader';
 import { MAX_BAR_TEXT_SCALE } from '@/constants/typography';
+import { useTheme } from '@/context/ThemeContext';
 
 export function ActionTiles({ actions }: { actions: SelectionActions }): ReactElement {
+  const { isLargeText } = useTheme();
   const tiles: Shortcut[] = [
     { icon: 'create-outline', label: READER_STRINGS.note, onPress: actions.editNote },
     {
@@ -23,7 +25,7 @@ export function ActionTiles({ actions }: { actions: SelectionActions }): ReactEl
     { icon: 'copy-outline', label: READER_STRINGS.copy, onPress: actions.copyText },
   ];
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.largeTextRow]}>
       {tiles.map(({ icon, label, onPress }) => (
         <Touchable key={label} aria-label={label} onPress={onPress} style={styles.tile}>
           <IconTile name={icon} />
@@ -39,5 +41,6 @@ export function ActionTiles({ actions }: { actions: SelectionActions }): ReactEl
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  largeTextRow: { columnGap: SPACING.lg },
   tile: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs, paddingTop: SPACING.sm },
 });

@@ -9,11 +9,13 @@ import { RADII, SPACING } from '@/constants/layout';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { READER_STRINGS } from '@/constants/strings/reader';
 import { HIGHLIGHT_COLOR_NAMES, THEMES } from '@/constants/themes';
-import { MAX_BAR_TEXT_SCALE } from '@/constants/typography';
 import { HIGHLIGHT_COLOURS, type HighlightColour } from '@/types/annotations';
 
 // The swatches use the most saturated variant of each colour in every theme.
 const SWATCH_COLORS = THEMES.highContrast.colors;
+
+/** Leaves a gap between the label and the swatches on a 360 dp screen. */
+const MAX_LABEL_SCALE = 1.2;
 
 interface ColourPickerProps {
   /** Undefined when the selection is not a highlight. */
@@ -37,7 +39,7 @@ export function ColourPicker({
           onPress={onRemove}
         />
       ) : (
-        <AppText weight="semibold" maxScale={MAX_BAR_TEXT_SCALE}>
+        <AppText weight="semibold" maxScale={MAX_LABEL_SCALE}>
           {READER_STRINGS.highlight}
         </AppText>
       )}

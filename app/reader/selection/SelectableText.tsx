@@ -1,67 +1,31 @@
-import { type Dispatch, type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { type PropsWithChildren, type ReactElement, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
-import type { WordLayout } from '@/app/reader/WordLayout';
+import type { SelectionFocus } from '@/app/reader/selection/SelectionFocus';
+import {
+  type ParagraphGestureOptions,
+  useParagraphGesture,
+} from '@/app/reader/selection/useParagraphGesture';
 import { SPACING } from '@/constants/layout';
 import { READER_STRINGS } from '@/constants/strings/reader';
-import type { SelectionAction } from '@/domain/selection';
 import { splitSentences } from '@/domain/sentences';
-import type { Point } from '@/domain/wordFrames';
-import { playHaptic } from '@/services/haptics';
-import type { Highlight } from '@/types/annotations';
-import type { TextRange } from '@/types/text';
-import { doRangesOverlap } from '@/utils/textRange';
 
-const LONG_PRESS_MS = 350;
-const TAP_MAX_DISTANCE = 10;
-
-interface SelectableTextProps {
+interface SelectableTextProps extends ParagraphGestureOptions {
   text: string;
-  paragraphIndex: number;
-  highlights: readonly Highlight[];
-  wordLayout: WordLayout;
-  dispatch: Dispatch<SelectionAction>;
+  selectionFocus: SelectionFocus;
 }
 
-/** Turns touches and screen-reader actions on a paragraph's words into selection actions. */
+/** A paragraph's words. A screen reader gets them as one element, with actions that select. */
 export function SelectableText({
   text,
-  paragraphIndex,
-  highlights,
-  wordLayout,
-  dispatch,
+  selectionFocus,
   children,
+  ...gestureOptions
 }: PropsWithChildren<SelectableTextProps>): ReactElement {
-  function createWordHandler(handleWord: (word: TextRange) => void): (point: Point) => void {
-    return (point) => {
-      const word = wordLayout.findWordAt(point);
-      if (word) handleWord(word);
-    };
-  }
-
-  function startDrag(word: TextRange): void {
-    playHaptic('selection');
-    dispatch({ type: 'select', paragraphIndex, range: word, dragAnchor: word });
-  }
-
-  function tapWord(word: TextRange): void {
-    const highlight = highlights.find((range) => doRangesOverlap(range, word));
-    dispatch({ type: 'tap', paragraphIndex, word, highlight });
-  }
-
-  const longPressDrag = Gesture.Pan()
-    .withTestId(`paragraph-${paragraphIndex}-drag`)
-    .runOnJS(true)
-    .activateAfterLongPress(LONG_PRESS_MS)
-    .onStart(createWordHandler(startDrag))
-    .onUpdate(createWordHandler((word) => dispatch({ type: 'drag', word })))
-    .onEnd(() => dispatch({ type: 'end-drag' }));
-  const tap = Gesture.Tap()
-    .withTestId(`paragraph-${paragraphIndex}-tap`)
-    .runOnJS(true)
-    .maxDistance(TAP_MAX_DISTANCE)
-    .onStart(createWordHandler(tapWord));
+  const { paragraphIndex, highlights, dispatch } = gestureOptions;
+  const gesture = useParagraphGesture(gestureOptions);
+  const paragraphRef = useRef<View>(null);
 
   const sentences = useMemo(() => splitSentences(text), [text]);
   const screenReaderActions = [
@@ -82,18 +46,25 @@ export function SelectableText({
     })),
   ];
 
+  function runScreenReaderAction(actionName: string): void {
+    const action = screenReaderActions.find(({ name }) => name === actionName);
+    if (!action) return;
+    dispatch({ type: 'select', paragraphIndex, range: action.range });
+    selectionFocus.moveToPanel(paragraphRef.current);
+  }
+
   return (
-    <GestureDetector gesture={Gesture.Race(longPressDrag, tap)} touchAction="pan-y">
+    <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
+        ref={paragraphRef}
         accessible
         role="group"
         aria-label={text}
         accessibilityLanguage="ta"
         accessibilityActions={screenReaderActions.map(({ name, label }) => ({ name, label }))}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const action = screenReaderActions.find(({ name }) => name === nativeEvent.actionName);
-          if (action) dispatch({ type: 'select', paragraphIndex, range: action.range });
-        }}
+        onAccessibilityAction={({ nativeEvent }) => runScreenReaderAction(nativeEvent.actionName)}
+        // VoiceOver's double tap sends no `activate` action.
+        onAccessibilityTap={() => runScreenReaderAction('activate')}
       >
         <View aria-hidden style={styles.words}>
           {children}

@@ -2,15 +2,16 @@ import { type Dispatch, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { WordTracker } from '@/app/reader/selection/WordTracker';
 import type { WordLayout } from '@/app/reader/WordLayout';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
 import type { Selection, SelectionAction } from '@/domain/selection';
-import type { Point, WordFrame } from '@/domain/wordFrames';
+import type { WordFrame } from '@/domain/wordFrames';
 
 const KNOB_SIZE = 14;
 /** How far the touch target extends beyond the line, on the knob's side. */
-const KNOB_REACH = 28;
+const KNOB_HIT_SLOP = 28;
 
 interface SelectionHandlesProps {
   selection: Selection;
@@ -44,8 +45,7 @@ function Handle({
   dispatch,
 }: HandleProps): ReactElement {
   const { colors } = useTheme();
-  // The handle follows the selection, so translations are added to where the drag began.
-  const [dragOrigin, setDragOrigin] = useState<Point | null>(null);
+  const [tracker] = useState(() => new WordTracker(wordLayout));
   const isStart = edge === 'start';
   const position = {
     x: isStart ? frame.x : frame.x + frame.width - 1,
@@ -57,23 +57,20 @@ function Handle({
     .runOnJS(true)
     .minDistance(0)
     .onStart(() => {
-      setDragOrigin(position);
+      tracker.startAt(position);
       dispatch({ ...selection, type: 'select', dragAnchor: oppositeFrame.word });
     })
     .onUpdate(({ translationX, translationY }) => {
-      const { x, y } = dragOrigin ?? position;
-      const word = wordLayout.findWordAt({ x: x + translationX, y: y + translationY });
-      if (word) dispatch({ type: 'drag', word });
+      // The event's x and y are relative to the handle, which moves with the selection.
+      const word = tracker.moveBy(translationX, translationY);
+      if (word) dispatch({ type: 'drag', paragraphIndex: selection.paragraphIndex, word });
     })
-    .onEnd(() => {
-      setDragOrigin(null);
-      dispatch({ type: 'end-drag' });
-    });
+    .onEnd(() => dispatch({ type: 'end-drag' }));
 
   const bounds = {
     left: position.x - MIN_TOUCH_SIZE / 2,
-    top: isStart ? frame.y - KNOB_REACH : frame.y,
-    height: frame.height + KNOB_REACH,
+    top: isStart ? frame.y - KNOB_HIT_SLOP : frame.y,
+    height: frame.height + KNOB_HIT_SLOP,
   };
   return (
     <GestureDetector gesture={drag}>
@@ -90,7 +87,8 @@ function Handle({
 }
 
 const styles = StyleSheet.create({
-  handle: { position: 'absolute', width: MIN_TOUCH_SIZE, alignItems: 'center' },
+  // Fabric flattens the paragraphs into siblings, so the next one would take the knob's touches.
+  handle: { position: 'absolute', zIndex: 1, width: MIN_TOUCH_SIZE, alignItems: 'center' },
   knobAbove: { flexDirection: 'column-reverse' },
   caret: { width: 2 },
   knob: { width: KNOB_SIZE, height: KNOB_SIZE, marginVertical: -3, borderRadius: RADII.pill },

@@ -1,4 +1,4 @@
-import { type Dispatch, type ReactElement } from 'react';
+import type { Dispatch, ReactElement, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,7 +29,10 @@ interface SelectionPanelProps {
   article: Article;
   annotations: Annotations;
   selection: Selection;
+  /** Receives the heading that names the selected text for a screen reader. */
+  headingRef: Ref<View>;
   dispatch: Dispatch<SelectionAction>;
+  onClose: () => void;
 }
 
 /** The non-modal action sheet. It is laid out below the text, so it never covers the selection. */
@@ -37,17 +40,18 @@ export function SelectionPanel({
   article,
   annotations,
   selection,
+  headingRef,
   dispatch,
+  onClose,
 }: SelectionPanelProps): ReactElement {
   const { colors, outline } = useTheme();
   const insets = useSafeAreaInsets();
   const { paragraphIndex, range } = selection;
   const paragraphText = article.bodyTa[paragraphIndex] ?? '';
-  const selectedText = paragraphText.slice(range.start, range.end);
-  const clearSelection = (): void => dispatch({ type: 'clear' });
-  const actions = useSelectionActions(article, annotations, selection, clearSelection);
+  const heading = READER_STRINGS.formatSelectedText(paragraphText.slice(range.start, range.end));
+  const actions = useSelectionActions(article, annotations, selection, onClose);
 
-  useAnnouncement(READER_STRINGS.formatSelectedText(selectedText));
+  useAnnouncement(heading);
 
   function changeRange(newRange: TextRange): void {
     dispatch({ type: 'select', paragraphIndex, range: newRange });
@@ -56,13 +60,21 @@ export function SelectionPanel({
   return (
     <View
       testID="selection-panel"
-      onAccessibilityEscape={clearSelection}
+      onAccessibilityEscape={onClose}
       style={[
         outline,
         styles.panel,
         { paddingBottom: insets.bottom, backgroundColor: colors.surface },
       ]}
     >
+      <View
+        ref={headingRef}
+        accessible
+        role="heading"
+        aria-label={heading}
+        accessibilityLanguage="ta"
+        style={styles.heading}
+      />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.rangeRow}>
           <Chip
@@ -85,7 +97,7 @@ export function SelectionPanel({
           <IconButton
             icon="close"
             label={COMMON_STRINGS.close}
-            onPress={clearSelection}
+            onPress={onClose}
             style={styles.closeButton}
           />
         </View>
@@ -102,16 +114,18 @@ export function SelectionPanel({
 
 const styles = StyleSheet.create({
   panel: {
-    maxHeight: '46%',
+    maxHeight: '52%',
+    borderBottomWidth: 0,
     borderTopLeftRadius: RADII.feature,
     borderTopRightRadius: RADII.feature,
     boxShadow: SHADOWS.floating,
   },
+  heading: { height: SPACING.sm },
   content: {
     ...CONTENT_COLUMN,
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingBottom: SPACING.sm,
   },
   rangeRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs },
   closeButton: { marginLeft: 'auto' },

@@ -27,7 +27,7 @@ export function useSelectionActions(
   article: Article,
   { highlights, notes }: Annotations,
   { paragraphIndex: paragraph, range }: Selection,
-  clearSelection: () => void,
+  closePanel: () => void,
 ): SelectionActions {
   const navigation = useNavigation();
   const { showToast } = useToast();
@@ -55,7 +55,7 @@ export function useSelectionActions(
     },
     removeHighlight() {
       if (highlight) deleteAnnotation({ kind: 'highlight', id: highlight.id });
-      clearSelection();
+      closePanel();
     },
     editNote() {
       const note = highlight && notes.find(({ highlightId }) => highlightId === highlight.id);
@@ -82,7 +82,7 @@ export function useSelectionActions(
       const isCopied = await Clipboard.setStringAsync(selectedText).catch(() => false);
       if (!isCopied) return showToast({ message: READER_STRINGS.copyFailed, isError: true });
       showToast({ message: READER_STRINGS.copied });
-      clearSelection();
+      closePanel();
     },
   };
 }
