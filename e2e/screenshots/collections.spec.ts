@@ -1,4 +1,4 @@
-import { type AppDriver, test } from '../fixtures';
+import { type AppDriver, test } from '@/e2e/fixtures';
 
 async function openPicker(app: AppDriver) {
   await app.press('நூலகம்', 'tab');
