@@ -1,10 +1,11 @@
-import { type AppDriver, test } from '@/e2e/fixtures';
+import { type AppDriver, expect, test } from '@/e2e/fixtures';
 
 async function openPicker(app: AppDriver) {
   await app.press('நூலகம்', 'tab');
   await app.press(/^மதிய உணவுத் திட்டம்,/);
   await app.press('மேலும்');
   await app.press('கட்டுரையைத் தொகுப்பில் சேர்');
+  await expect(app.page.getByText('புதிய தொகுப்பு')).toBeVisible();
 }
 
 test('collections: empty', async ({ app }) => {
@@ -42,7 +43,9 @@ test('collections: adding articles', async ({ app, page }) => {
   await app.capture('collection-detail-empty');
 
   await app.press('கட்டுரைகளைச் சேர்');
-  await page.getByRole('checkbox').first().tap();
+  const checkbox = page.getByRole('checkbox').first();
+  await expect(checkbox).toBeInViewport({ ratio: 1 });
+  await checkbox.tap();
   await app.capture('collection-add-articles');
 });
 
