@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { SPACING } from '@/constants/layout';
 import type { ColorName } from '@/constants/themes';
+import { useTheme } from '@/context/ThemeContext';
 
 interface IconCaptionProps {
   icon: IconName;
@@ -17,9 +18,10 @@ export function IconCaption({
   text,
   color = 'textSecondary',
 }: IconCaptionProps): ReactElement {
+  const { isLargeText } = useTheme();
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={18} color={color} />
+      <Icon name={icon} size={isLargeText ? 26 : 18} color={color} />
       <AppText variant="caption" color={color} style={styles.text}>
         {text}
       </AppText>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { RestoreError } from '@/app/backup/RestoreError';
 import type { Rejection } from '@/app/backup/useBackupPicker';
-import { Button, type ButtonProps } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconIllustration } from '@/components/IconIllustration';
 import { REJECTION_STRINGS, RESTORE_STRINGS, TABLE_LABELS } from '@/constants/strings/backup';
@@ -10,27 +9,15 @@ import { REJECTION_STRINGS, RESTORE_STRINGS, TABLE_LABELS } from '@/constants/st
 interface FilePromptProps {
   /** Why the previously picked file cannot be restored. */
   rejection: Rejection | null;
-  isReading: boolean;
-  onPick: () => void;
 }
 
-export function FilePrompt({ rejection, isReading, onPick }: FilePromptProps): ReactElement {
-  const pickLabel = rejection ? RESTORE_STRINGS.pickAnotherFile : RESTORE_STRINGS.pickFile;
-  const pickButton: ButtonProps = {
-    icon: 'folder-open-outline',
-    label: isReading ? RESTORE_STRINGS.reading : pickLabel,
-    isBusy: isReading,
-    onPress: onPick,
-  };
-
+export function FilePrompt({ rejection }: FilePromptProps): ReactElement {
   if (rejection) {
     return (
       <RestoreError
         title={REJECTION_STRINGS[rejection.errorCode].title}
         message={getRejectionMessage(rejection)}
-      >
-        <Button {...pickButton} />
-      </RestoreError>
+      />
     );
   }
   return (
@@ -38,7 +25,6 @@ export function FilePrompt({ rejection, isReading, onPick }: FilePromptProps): R
       illustration={<IconIllustration icon="refresh-outline" />}
       title={RESTORE_STRINGS.introTitle}
       message={RESTORE_STRINGS.introMessage}
-      action={pickButton}
     />
   );
 }

@@ -48,10 +48,11 @@ export function RestoreConfirmation({
     showToast({ message: RESTORE_STRINGS.restored });
   }, [status, navigation, showToast]);
 
-  const footer = status === 'idle' && (
+  const confirmLabel = status === 'failed' ? COMMON_STRINGS.retry : RESTORE_STRINGS.confirm;
+  const footer = (status === 'idle' || status === 'failed') && (
     <Grid maxColumns={2} minCellWidth={MIN_BUTTON_WIDTH}>
       <Button variant="outline" label={COMMON_STRINGS.cancel} onPress={cancelRestore} />
-      <Button variant="danger" label={RESTORE_STRINGS.confirm} onPress={confirmRestore} />
+      <Button variant="danger" label={confirmLabel} onPress={confirmRestore} />
     </Grid>
   );
 
@@ -62,10 +63,10 @@ export function RestoreConfirmation({
         {status === 'idle' && <RestoreSummary backup={backup} storedCounts={storedCounts} />}
         {status === 'restoring' && <RestoreProgress percent={percent} />}
         {status === 'failed' && (
-          <RestoreError title={RESTORE_STRINGS.failedTitle} message={RESTORE_STRINGS.failedMessage}>
-            <Button icon="refresh" label={COMMON_STRINGS.retry} onPress={confirmRestore} />
-            <Button variant="text" label={COMMON_STRINGS.cancel} onPress={cancelRestore} />
-          </RestoreError>
+          <RestoreError
+            title={RESTORE_STRINGS.failedTitle}
+            message={RESTORE_STRINGS.failedMessage}
+          />
         )}
       </ScreenScrollView>
     </Screen>

@@ -1,10 +1,8 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { IconCaption } from '@/components/IconCaption';
 import { IconIllustration } from '@/components/IconIllustration';
-import { SPACING } from '@/constants/layout';
 import { RESTORE_STRINGS } from '@/constants/strings/backup';
 import { useAnnouncement } from '@/utils/useAnnouncement';
 
@@ -13,12 +11,8 @@ interface RestoreErrorProps {
   message: string;
 }
 
-/** A rejected file or a failed restore. `children` are the buttons. */
-export function RestoreError({
-  title,
-  message,
-  children,
-}: PropsWithChildren<RestoreErrorProps>): ReactElement {
+/** A rejected file or a failed restore. */
+export function RestoreError({ title, message }: RestoreErrorProps): ReactElement {
   useAnnouncement(title);
   return (
     <EmptyState
@@ -31,11 +25,6 @@ export function RestoreError({
         color="primary"
         text={RESTORE_STRINGS.unchanged}
       />
-      <View style={styles.buttons}>{children}</View>
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { gap: SPACING.sm, maxWidth: '100%', marginTop: SPACING.lg },
-});

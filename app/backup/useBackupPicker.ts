@@ -4,7 +4,7 @@ import { useServices } from '@/context/ServicesContext';
 import { parseBackup } from '@/domain/backup';
 import type { FileService } from '@/services/files';
 import { type Backup, BACKUP_MAX_BYTES, type BackupError } from '@/types/backup';
-import { useActionLock } from '@/utils/useActionLock';
+import { DOUBLE_TAP_TIMEOUT_MS, useActionLock } from '@/utils/useActionLock';
 
 export type Rejection = BackupError | { errorCode: 'read-failed' };
 type Selection = { ok: true; backup: Backup } | ({ ok: false } & Rejection);
@@ -29,11 +29,17 @@ export function useBackupPicker(): BackupPicker {
     setIsReading(false);
   }
 
+  /** The pick button replaces Cancel, so the lock outlasts a double tap. */
+  async function clearSelection(): Promise<void> {
+    setSelection(null);
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MS));
+  }
+
   return {
     selection,
     isReading,
     pickBackup: () => runLocked(pickBackup),
-    clearSelection: () => setSelection(null),
+    clearSelection: () => runLocked(clearSelection),
   };
 }
 

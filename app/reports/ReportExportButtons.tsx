@@ -4,6 +4,7 @@ import { buildReportHtml } from '@/app/reports/pdf/reportHtml';
 import { SaveShareButtons } from '@/components/SaveShareButtons';
 import { REPORT_STRINGS } from '@/constants/strings/reports';
 import { useServices } from '@/context/ServicesContext';
+import { useTheme } from '@/context/ThemeContext';
 import { countRangeDays } from '@/domain/dateRange';
 import { useAnalytics } from '@/hooks/useAnalytics';
 import { useFileExport } from '@/hooks/useFileExport';
@@ -12,6 +13,7 @@ import type { Report } from '@/types/report';
 
 export function ReportExportButtons({ report }: { report: Report }): ReactElement {
   const { pdf } = useServices();
+  const { isLargeText } = useTheme();
   const analytics = useAnalytics();
   const today = useToday();
 
@@ -29,5 +31,7 @@ export function ReportExportButtons({ report }: { report: Report }): ReactElemen
     createBytes: createPdf,
     onExported: () => analytics.track('report_created', { dayCount: countRangeDays(report.range) }),
   });
-  return <SaveShareButtons {...fileExport} saveLabel={REPORT_STRINGS.savePdf} />;
+  // With large text only the default label leaves room for both buttons in one row.
+  const saveLabel = isLargeText ? undefined : REPORT_STRINGS.savePdf;
+  return <SaveShareButtons {...fileExport} saveLabel={saveLabel} />;
 }

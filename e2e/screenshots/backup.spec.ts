@@ -32,6 +32,7 @@ test('backup contents and a completed save', async ({ app, page }) => {
 
   await page.getByText(/இதில் அடங்கும்/).scrollIntoViewIfNeeded();
   await app.press('சேமி');
+  await expect(page.getByText('கோப்பு சேமிக்கப்பட்டது')).toBeVisible();
   await app.capture('backup-saved');
 });
 

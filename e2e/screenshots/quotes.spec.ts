@@ -8,6 +8,7 @@ const QUOTE_TEXT = BUNDLED_QUOTES[2].textTa;
 test('the list, its filters and a deletion', async ({ app }) => {
   await app.open();
   await app.openMenuEntry('பொன்மொழி');
+  await expect(app.page.getByRole('article').first()).toBeVisible();
   await app.capture('quotes');
 
   await app.press('மற்றவர்கள்', 'radio');

@@ -1,8 +1,9 @@
-import { type AppDriver, test } from '@/e2e/fixtures';
+import { type AppDriver, expect, test } from '@/e2e/fixtures';
 
 async function openReports(app: AppDriver, scenario = {}) {
   await app.open(scenario);
   await app.openMenuEntry('அறிக்கை');
+  await expect(app.page.getByText('படித்த நிமிடங்கள்')).toBeVisible();
 }
 
 test('figures and the calendar', async ({ app }) => {
@@ -10,7 +11,7 @@ test('figures and the calendar', async ({ app }) => {
   await app.capture('reports');
 
   await app.page.getByText('மின்னல் வேகம்').last().scrollIntoViewIfNeeded();
-  await app.press('PDF சேமி');
+  await app.press(/சேமி$/);
   await app.capture('reports-saved');
 
   await app.press('வேறு', 'radio');
@@ -35,6 +36,6 @@ test('an export in progress', async ({ app }) => {
 
 test('a failed export', async ({ app }) => {
   await openReports(app, { files: 'fail' });
-  await app.press('PDF சேமி');
+  await app.press(/சேமி$/);
   await app.capture('reports-failed');
 });

@@ -35,6 +35,17 @@ describe('the summary', () => {
     expect(await db.selectRows('notes')).toHaveLength(expectedCount);
   });
 
+  test('can be reopened and confirmed after Cancel', async () => {
+    const { db, services } = await openSummary({ storedNoteCount: 20 });
+    await press('வேண்டாம்');
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+
+    await pickFile(services, SCHEMA_1_BYTES);
+    await press('மீட்டெடு');
+
+    expect(await db.selectRows('notes')).toHaveLength(1);
+  });
+
   test('is still open after backing up first', async () => {
     const { services } = await openSummary({ storedNoteCount: 20 });
 

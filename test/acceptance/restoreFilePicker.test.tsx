@@ -52,3 +52,13 @@ test('a double tap opens one picker', async () => {
 
   expect(services.files.pickFile).toHaveBeenCalledTimes(1);
 });
+
+test('a double tap on Cancel does not reopen the picker', async () => {
+  const { services } = await openSummary();
+  jest.spyOn(services.files, 'pickFile');
+
+  await press('வேண்டாம்');
+  await press('கோப்பைத் தேர்ந்தெடு');
+
+  expect(services.files.pickFile).not.toHaveBeenCalled();
+});
