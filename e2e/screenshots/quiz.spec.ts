@@ -25,6 +25,15 @@ async function answerQuestions(app: AppDriver, offsets: number[]) {
   }
 }
 
+async function captureResult(app: AppDriver, name: string) {
+  const ring = app.page
+    .getByRole('img', { name: /^மதிப்பெண்/ })
+    .locator('div')
+    .first();
+  await expect(ring).toHaveCSS('opacity', '1');
+  await app.capture(name);
+}
+
 test('daily quiz', async ({ app }) => {
   await openHub(app);
   await app.capture('quiz-hub');
@@ -35,7 +44,7 @@ test('daily quiz', async ({ app }) => {
   await app.capture('quiz-answer-correct');
   await app.press('அடுத்த கேள்வி');
   await answerQuestions(app, [0, 1, 0, 1]);
-  await app.capture('quiz-result');
+  await captureResult(app, 'quiz-result');
   await app.press('தவறியவற்றை அட்டையாக்கு');
   await app.page
     .getByText(/^உங்கள் விடை/)
@@ -49,9 +58,9 @@ test('daily quiz', async ({ app }) => {
 });
 
 test('timed quiz', async ({ app, page }) => {
+  await openHub(app);
   const startedAt = Date.now();
   await page.clock.setFixedTime(startedAt);
-  await openHub(app);
   await app.press('விடையளிக்கத் தொடங்கு');
   await answerQuestions(app, [0, 0]);
   await app.press('மூடு');
@@ -67,8 +76,7 @@ test('timed quiz', async ({ app, page }) => {
   await expect(page.getByRole('timer')).toBeVisible();
   await app.capture('quiz-time-warning');
   await page.clock.setFixedTime(startedAt + 120_000);
-  await expect(page.getByText('நேரம் முடிந்தது')).toBeVisible();
-  await app.capture('quiz-result-timed-out');
+  await captureResult(app, 'quiz-result-timed-out');
 });
 
 test('perfect score and its badge', async ({ app }) => {
@@ -76,7 +84,7 @@ test('perfect score and its badge', async ({ app }) => {
   await app.capture('quiz-hub-empty');
   await app.press('விடையளிக்கத் தொடங்கு');
   await answerQuestions(app, [0, 0, 0, 0, 0]);
-  await app.capture('quiz-result-perfect');
+  await captureResult(app, 'quiz-result-perfect');
   await app.press('முடிந்தது');
   await app.capture('achievements-celebration');
 });
@@ -89,12 +97,13 @@ test('practice round', async ({ app }) => {
     app,
     listArticleQuestions('midday-meals').map((_, index) => index % 2),
   );
-  await app.capture('quiz-result-practice');
+  await captureResult(app, 'quiz-result-practice');
 });
 
 test('failed start', async ({ app }) => {
   await openHub(app, { failSql: 'INSERT INTO activeQuizzes' });
   await app.press('விடையளிக்கத் தொடங்கு');
+  await expect(app.page.getByText('சவாலைத் தொடங்க முடியவில்லை')).toBeVisible();
   await app.capture('quiz-start-failed');
 });
 
@@ -110,6 +119,7 @@ test('failed write at the deadline', async ({ app, page }) => {
 test('achievements', async ({ app }) => {
   await app.open();
   await app.openMenuEntry('பதக்கங்கள்');
+  await expect(app.page.getByText('0/1', { exact: true })).toBeVisible();
   await app.capture('achievements');
   await app.page.getByText('0/1', { exact: true }).scrollIntoViewIfNeeded();
   await app.capture('achievements-locked');
