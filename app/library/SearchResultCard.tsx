@@ -31,7 +31,11 @@ export const SearchResultCard = memo(function SearchResultCard({
   }
 
   return (
-    <Card aria-label={labelParts.join(', ')} onPress={openResult} style={styles.card}>
+    <Card
+      aria-label={labelParts.join(', ')}
+      onPress={openResult}
+      style={[styles.card, isLargeText && styles.narrowPadding]}
+    >
       {!isLargeText && (
         <AppText variant="caption" weight="semibold" color="primary">
           {getCategory(article.categoryId).nameTa}
@@ -52,6 +56,7 @@ export const SearchResultCard = memo(function SearchResultCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
+  narrowPadding: { paddingHorizontal: SPACING.md },
   tag: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
