@@ -14,7 +14,7 @@ import { HIGHLIGHT_COLOURS, type HighlightColour } from '@/types/annotations';
 // The swatches use the most saturated variant of each colour in every theme.
 const SWATCH_COLORS = THEMES.highContrast.colors;
 
-/** Leaves a gap between the label and the swatches on a 360 dp screen. */
+/** Keeps the label and the swatches in one row on a 360 dp screen. */
 const MAX_LABEL_SCALE = 1.2;
 
 interface ColourPickerProps {
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: SPACING.sm,
     paddingLeft: SPACING.xs,
   },
   swatches: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between', maxWidth: 232 },
