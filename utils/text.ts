@@ -2,9 +2,9 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { TextRange } from '@/types/text';
 
-/** Returns `text` in its stored form: trimmed, in NFC, and without NUL, where expo-sqlite truncates. */
+/** Returns `text` in its stored form: trimmed and in NFC. */
 export function normalizeText(text: string): string {
-  return text.replaceAll('\0', '').trim().normalize('NFC');
+  return text.trim().normalize('NFC');
 }
 
 /** Counts the grapheme clusters in the stored form of `text`: கல்வி has 3. */
