@@ -3,6 +3,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 
 const SAFE_AREA_INSETS = { top: 36, bottom: 20 };
 const ANIMATION_SETTLE_MS = 600;
+const OVERLAY_POLL_MS = 150;
 const MIN_TOUCH_SIZE = 48;
 const CONTROL_SELECTOR =
   'button, input, textarea, [role=button], [role=link], [role=radio], [role=switch], [role=tab], [role=checkbox]';
@@ -31,20 +32,38 @@ export class AppDriver {
 
   /** Taps the last matching control, which is the one on the topmost screen or sheet. */
   async press(name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') {
+    await this.waitForOverlayToSettle();
     await this.page.getByRole(role, { name, exact: true }).last().tap();
   }
 
   async openMenuEntry(name: string) {
     await this.press('எல்லாப் பகுதிகளும்');
-    await this.page.getByRole('dialog').getByRole('button', { name, exact: true }).tap();
+    await this.page.getByRole('dialog').waitFor();
+    await this.press(name);
   }
 
   /** Saves screenshots/<project>/<name>.png and checks the state's accessibility. */
   async capture(name: string) {
     await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
-    await this.page.screenshot({ path: `screenshots/${this.projectName}/${name}.png` });
+    await this.page.screenshot({
+      path: `screenshots/${this.projectName}/${name}.png`,
+      animations: 'disabled',
+    });
     expect.soft(await this.findSmallControls(), `small controls in ${name}`).toEqual([]);
     expect.soft(await this.findAxeViolations(), `axe violations in ${name}`).toEqual([]);
+  }
+
+  /** A sheet can pause for a frame while it slides in, which Playwright takes for being still. */
+  private async waitForOverlayToSettle() {
+    await this.page.evaluate(async (intervalMs) => {
+      const getTitleTop = () =>
+        document.querySelector('[role=dialog] [role=heading]')?.getBoundingClientRect().top;
+      let previousTop;
+      while (getTitleTop() !== previousTop || previousTop > window.innerHeight) {
+        previousTop = getTitleTop();
+        await new Promise((resolve) => setTimeout(resolve, intervalMs));
+      }
+    }, OVERLAY_POLL_MS);
   }
 
   private findSmallControls() {
