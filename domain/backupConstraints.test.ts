@@ -28,7 +28,9 @@ test('an item that is in one collection twice is rejected', () => {
 });
 
 test('two daily attempts on one date are rejected', () => {
-  const backup = buildBackup({ quizAttempts: buildRows('quizAttempts', 2, { mode: 'daily' }) });
+  const backup = buildBackup({
+    quizAttempts: buildRows('quizAttempts', 2, { mode: 'daily', score: 3 }),
+  });
 
   expect(parseBackup(encodeJson(backup)).table).toBe('quizAttempts');
 });

@@ -41,6 +41,7 @@ test.each([
   ['collectionItems', { kind: 'note' }],
   ['studyCards', { box: 7 }],
   ['cardReviews', { grade: 'easy' }],
+  ['quizAttempts', { mode: 'daily', score: 6 }],
   ['quizAttempts', { answers: '[0]' }],
   ['earnedBadges', { earnedAt: null }],
   ['quotes', { isUser: false }],

@@ -1,6 +1,7 @@
 import { secondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
+import { QUESTION_COUNTS } from '@/domain/quiz';
 import { bookmarkSchema, highlightSchema, noteSchema } from '@/types/annotations';
 import type { BackupTableName, BackupTables } from '@/types/backup';
 import { earnedBadgeSchema } from '@/types/badges';
@@ -65,7 +66,9 @@ const ROW_SCHEMAS: { [Table in BackupTableName]: z.ZodType<BackupTables[Table][n
       ...review,
       localDate: review.localDate ?? toDateKey(new Date(review.reviewedAt)),
     })),
-  quizAttempts: quizAttemptSchema.extend({ finishedAt: instantSchema }),
+  quizAttempts: quizAttemptSchema
+    .extend({ finishedAt: instantSchema })
+    .refine(({ mode, score }) => score <= QUESTION_COUNTS[mode]),
   earnedBadges: earnedBadgeSchema.extend({ earnedAt: instantSchema }),
   quotes: savedQuoteSchema.extend({
     createdAt: instantSchema,

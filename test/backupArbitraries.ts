@@ -105,7 +105,7 @@ const independentTables = fc.record({
       date,
       questionIds: fc.array(text).map(JSON.stringify),
       answers: fc.array(fc.integer({ min: -1, max: 3 })).map(JSON.stringify),
-      score: fc.nat(10),
+      score: fc.nat(5),
       durationSec: fc.nat(),
       finishedAt: dateTime,
     },
