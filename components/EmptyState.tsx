@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonProps } from '@/components/Button';
 import { SPACING } from '@/constants/layout';
+import { useTheme } from '@/context/ThemeContext';
 
 interface EmptyStateProps {
   /** An `IconIllustration` or a `CoverStack`. */
@@ -21,9 +22,11 @@ export function EmptyState({
   action,
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactElement {
+  const { isLargeText } = useTheme();
   return (
     <View style={styles.container}>
-      {illustration}
+      {/* Large text needs the space to keep the action on screen. */}
+      {!isLargeText && illustration}
       <AppText role="heading" variant="heading" align="center" style={styles.title}>
         {title}
       </AppText>

@@ -11,7 +11,7 @@ export interface ListRowProps extends TouchableProps {
   icon?: IconName;
   label: string;
   description?: string;
-  isDestructive?: boolean;
+  maxLabelScale?: number;
   /** Replaces the chevron. Pass null for a row that acts without navigating. */
   trailing?: ReactNode;
   onPress: () => void;
@@ -22,7 +22,7 @@ export function ListRow({
   icon,
   label,
   description,
-  isDestructive = false,
+  maxLabelScale,
   trailing = <Icon name="chevron-forward" size={20} color="textSecondary" />,
   onPress,
   style,
@@ -36,9 +36,9 @@ export function ListRow({
       style={[styles.row, style]}
       {...touchableProps}
     >
-      {icon && !isLargeText && <Icon name={icon} color={isDestructive ? 'error' : 'primary'} />}
+      {icon && !isLargeText && <Icon name={icon} color="primary" />}
       <View style={styles.text}>
-        <AppText variant="label" weight="regular" color={isDestructive ? 'error' : 'text'}>
+        <AppText variant="label" weight="regular" maxScale={maxLabelScale}>
           {label}
         </AppText>
         {description !== undefined && (

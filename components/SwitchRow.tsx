@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { RADII } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
+
+/** The window width in dp, per unit of text scale, at which a long word fits beside the switch. */
+const MIN_WINDOW_WIDTH_PER_SCALE = 210;
 
 interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'label' | 'description'> {
   value: boolean;
@@ -14,10 +17,12 @@ interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'label' | 'descript
 /** The whole row is the switch, so the indicator is drawn rather than a second, nested control. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   const trackColor = value ? colors.primary : colors.controlBorder;
   return (
     <ListRow
       {...rowProps}
+      maxLabelScale={width / MIN_WINDOW_WIDTH_PER_SCALE}
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}

@@ -22,7 +22,7 @@ export const COMMON_STRINGS = {
   writeFailed: 'சேமிக்க முடியவில்லை. கைப்பேசியில் இடம் உள்ளதா என்று பார்த்து மீண்டும் முயலுங்கள்.',
   textRequired: 'இதை நிரப்புங்கள்.',
   discardTitle: 'எழுதியதைக் கைவிடவா?',
-  discardMessage: 'நீங்கள் செய்த மாற்றங்கள் இன்னும் சேமிக்கப்படவில்லை.',
+  discardMessage: 'மாற்றங்களை நீங்கள் இன்னும் சேமிக்கவில்லை.',
   discard: 'கைவிடு',
   keepEditing: 'தொடர்ந்து எழுது',
   formatTextTooLong: (maxLetters: number): string => `${maxLetters} எழுத்துகளுக்குள் சுருக்குங்கள்.`,
