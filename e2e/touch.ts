@@ -36,6 +36,9 @@ export async function dragByTouch(source: Locator, target: Locator, holdMs = 0) 
   const touchStart = sendTouch('touchStart', [start]);
   if (holdMs > 0) await touchStart.then(() => waitInPage(page, holdMs));
   await Promise.all([touchStart, ...path.map((point) => sendTouch('touchMove', [point]))]);
+  // Chromium may merge those moves into one, which only activates a gesture. This one updates it.
+  await waitInPage(page, REST_MS);
+  await sendTouch('touchMove', [{ x: end.x + 1, y: end.y }]);
   await waitInPage(page, REST_MS);
   await sendTouch('touchEnd', []);
 }
