@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Overlay } from '@/components/Overlay';
 import { RADII, SPACING } from '@/constants/layout';
 import { COMMON_STRINGS } from '@/constants/strings/common';
@@ -29,6 +30,7 @@ export function Dialog({
   children,
 }: PropsWithChildren<DialogProps>): ReactElement {
   const insets = useSafeAreaInsets();
+  const ConfirmContainer = confirmButton?.variant === 'danger' ? DoubleTapGuard : View;
   return (
     <Overlay label={title} onClose={onCancel}>
       <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
@@ -42,7 +44,11 @@ export function Dialog({
               {message}
             </AppText>
             {children}
-            {confirmButton && <Button {...confirmButton} style={styles.confirmButton} />}
+            {confirmButton && (
+              <ConfirmContainer style={styles.confirmButton}>
+                <Button {...confirmButton} />
+              </ConfirmContainer>
+            )}
             <Button variant="text" label={cancelLabel} onPress={onCancel} />
           </ScrollView>
         </Card>

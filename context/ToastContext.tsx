@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { createRequiredContext } from '@/context/createRequiredContext';
 
 /** Also the period during which a deletion can be undone. */
-const TOAST_DURATION_MS = 5000;
+export const TOAST_DURATION_MS = 5000;
 
 interface Toast {
   message: string;

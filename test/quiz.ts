@@ -1,18 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { QUESTIONS } from '@/content/questions';
-import { advanceTime } from '@/test/clock';
-import { openMenuEntry, press, renderApp } from '@/test/renderApp';
+import { openMenuEntry, pressAndWait, renderApp } from '@/test/renderApp';
 
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 const OPTION_LETTERS = ['அ', 'ஆ', 'இ', 'ஈ'];
 const START_LABELS = { daily: 'விடையளிக்கத் தொடங்கு', timed: 'நேரச் சவாலைத் தொடங்கு' };
-
-/** Presses a control, then waits for the double-tap timeout. */
-export async function pressAndWait(name: string | RegExp) {
-  await press(name);
-  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
-}
 
 export async function renderQuizHub(options = {}) {
   const app = await renderApp(options);

@@ -3,9 +3,10 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 import type { Services } from '@/services/services';
-import { flushUpdates } from '@/test/clock';
+import { advanceTime, flushUpdates } from '@/test/clock';
 import { createTestDatabase, type TestDatabase } from '@/test/database';
 import { createTestServices } from '@/test/services';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/utils/useActionLock';
 
 interface RenderOptions {
   /** A database that the test has filled. The default is a fresh install. */
@@ -32,6 +33,12 @@ export async function closeApp() {
 export async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
   await flushUpdates();
+}
+
+/** Presses a control, then waits for the double-tap timeout. */
+export async function pressAndWait(name: string | RegExp) {
+  await press(name);
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 }
 
 export async function typeText(label: string, text: string) {

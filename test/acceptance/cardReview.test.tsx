@@ -7,8 +7,8 @@ import { advanceTime } from '@/test/clock';
 import { silenceErrorLog } from '@/test/console';
 import { setWindow } from '@/test/device';
 import { buildStudyCard } from '@/test/factories/studyCards';
-import { pressAndWait } from '@/test/quiz';
-import { press } from '@/test/renderApp';
+import {} from '@/test/quiz';
+import { press, pressAndWait } from '@/test/renderApp';
 
 const FIRST_CARD = buildStudyCard();
 const SECOND_CARD = buildStudyCard({ id: 'card-2', front: 'எந்த ஆண்டு?', back: '1956' });

@@ -16,7 +16,7 @@ import {
   openArticle,
   PARAGRAPH_HEIGHT,
 } from '@/test/reader';
-import { openMenuEntry, press, renderApp, typeText } from '@/test/renderApp';
+import { openMenuEntry, press, pressAndWait, renderApp, typeText } from '@/test/renderApp';
 
 const DUPLICATE_NAME_ERROR = /^இந்தப் பெயர் ஏற்கெனவே உள்ளது/;
 
@@ -128,7 +128,7 @@ describe('a collection', () => {
   });
 
   test('is deleted after a confirmation, and its highlight is kept', async () => {
-    await press('தொகுப்பை நீக்கு');
+    await pressAndWait('தொகுப்பை நீக்கு');
 
     await press('நீக்கு');
 

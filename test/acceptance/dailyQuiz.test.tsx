@@ -12,11 +12,10 @@ import {
   answerQuestions,
   getOptionLabel,
   getVisibleQuestion,
-  pressAndWait,
   renderQuizHub,
   renderStartedQuiz,
 } from '@/test/quiz';
-import { closeApp, press } from '@/test/renderApp';
+import { closeApp, press, pressAndWait } from '@/test/renderApp';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

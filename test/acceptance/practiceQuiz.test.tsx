@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { findArticle } from '@/content/articles';
 import { listArticleQuestions } from '@/content/questions';
-import { answerQuestions, pressAndWait } from '@/test/quiz';
+import { answerQuestions } from '@/test/quiz';
 import { openArticle } from '@/test/reader';
-import { press, renderApp } from '@/test/renderApp';
+import { press, pressAndWait, renderApp } from '@/test/renderApp';
 
 const ARTICLE = findArticle('midday-meals');
 const ARTICLE_QUESTIONS = listArticleQuestions(ARTICLE.id);

@@ -4,14 +4,14 @@ import { findArticle } from '@/content/articles';
 import { QUESTIONS } from '@/content/questions';
 import { createTestDatabase, TEST_NOW } from '@/test/database';
 import { buildAttemptRow } from '@/test/factories/quiz';
-import { pressAndWait, renderQuizHub } from '@/test/quiz';
+import { renderQuizHub } from '@/test/quiz';
 import {
   getRequestedScrollOffset,
   HEADER_HEIGHT,
   layOutArticle,
   PARAGRAPH_HEIGHT,
 } from '@/test/reader';
-import { press } from '@/test/renderApp';
+import { press, pressAndWait } from '@/test/renderApp';
 
 /** Stores `attempts` and opens the result of today's daily attempt from the hub's list. */
 async function renderResult(...attempts) {

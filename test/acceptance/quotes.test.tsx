@@ -6,7 +6,7 @@ import { flushUpdates } from '@/test/clock';
 import { silenceErrorLog } from '@/test/console';
 import { buildSavedQuote } from '@/test/factories/quotes';
 import { openQuotes } from '@/test/quotes';
-import { press } from '@/test/renderApp';
+import { press, pressAndWait } from '@/test/renderApp';
 
 const SAVED_QUOTE = buildSavedQuote({ textTa: 'பசி நீங்கியது', articleId: 'midday-meals' });
 const SUBJECT_CREDIT = 'காமராசரின் கருத்து';
@@ -104,17 +104,26 @@ describe('a saved passage', () => {
   test('is deleted after confirmation', async () => {
     await openQuotes({ quotes: [SAVED_QUOTE] });
 
-    await press('சேமித்த வரிகளை நீக்கு');
+    await pressAndWait('சேமித்த வரிகளை நீக்கு');
     await press('நீக்கு');
 
     expect(screen.getByText('வரிகள் நீக்கப்பட்டன')).toBeOnTheScreen();
     expect(screen.queryByText('பசி நீங்கியது')).toBeNull();
   });
 
-  test('is kept when the confirmation is cancelled', async () => {
+  test('is kept when a double tap reaches the confirmation button', async () => {
     const { db } = await openQuotes({ quotes: [SAVED_QUOTE] });
 
     await press('சேமித்த வரிகளை நீக்கு');
+    await press('நீக்கு');
+
+    expect(await db.selectRows('quotes')).toHaveLength(1);
+  });
+
+  test('is kept when the confirmation is cancelled', async () => {
+    const { db } = await openQuotes({ quotes: [SAVED_QUOTE] });
+
+    await pressAndWait('சேமித்த வரிகளை நீக்கு');
     await press('வேண்டாம்');
 
     expect(await db.selectRows('quotes')).toEqual([SAVED_QUOTE]);
@@ -125,7 +134,7 @@ describe('a saved passage', () => {
     const { db } = await openQuotes({ quotes: [SAVED_QUOTE] });
     db.failStatements(/DELETE FROM quotes/);
 
-    await press('சேமித்த வரிகளை நீக்கு');
+    await pressAndWait('சேமித்த வரிகளை நீக்கு');
     await press('நீக்கு');
 
     expect(screen.getByText(/^சேமிக்க முடியவில்லை/)).toBeOnTheScreen();

@@ -5,14 +5,8 @@ import { advanceTime } from '@/test/clock';
 import { silenceErrorLog } from '@/test/console';
 import { TEST_NOW } from '@/test/database';
 import { setAppState } from '@/test/device';
-import {
-  answerQuestions,
-  getOptionLabel,
-  pressAndWait,
-  renderQuizHub,
-  renderStartedQuiz,
-} from '@/test/quiz';
-import { closeApp, press } from '@/test/renderApp';
+import { answerQuestions, getOptionLabel, renderQuizHub, renderStartedQuiz } from '@/test/quiz';
+import { closeApp, press, pressAndWait } from '@/test/renderApp';
 
 /** Sets the clock without running timers, as happens while the app is suspended. */
 function setClockOffset(seconds) {

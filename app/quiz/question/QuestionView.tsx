@@ -7,13 +7,13 @@ import {
   View,
 } from 'react-native';
 
-import { DoubleTapGuard } from '@/app/quiz/DoubleTapGuard';
 import { AnswerFeedback } from '@/app/quiz/question/AnswerFeedback';
 import { BottomPanel } from '@/app/quiz/question/BottomPanel';
 import { OptionButton } from '@/app/quiz/question/OptionButton';
 import { ProgressSegments } from '@/app/quiz/question/ProgressSegments';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { FittedText } from '@/components/FittedText';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';

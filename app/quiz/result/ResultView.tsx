@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { DoubleTapGuard } from '@/app/quiz/DoubleTapGuard';
 import { IconHeading } from '@/app/quiz/IconHeading';
 import { MissedQuestionCard } from '@/app/quiz/result/MissedQuestionCard';
 import { ResultFigures } from '@/app/quiz/result/ResultFigures';
@@ -9,6 +8,7 @@ import { ResultHeader } from '@/app/quiz/result/ResultHeader';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { HeroStatusBar } from '@/components/HeroHeader';
 import { ScreenFooter } from '@/components/ScreenFooter';
 import { SCREEN_CONTENT, SPACING } from '@/constants/layout';

@@ -1,9 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useToast, useVisibleToast } from '@/context/ToastContext';
-
-/** A suspended undo offer expires after this long, as it would have on screen. */
-const SUSPENSION_TIMEOUT_MS = 5000;
+import { TOAST_DURATION_MS, useToast, useVisibleToast } from '@/context/ToastContext';
 
 /**
  * Dismisses the bottom toast when `isSuspended` becomes true, because it would cover the selection
@@ -18,7 +15,7 @@ export function useToastSuspension(isSuspended: boolean): void {
     const toast = getVisibleToast();
     if (!isSuspended || !toast || toast.isError) return;
     dismissToast();
-    const deadline = performance.now() + SUSPENSION_TIMEOUT_MS;
+    const deadline = performance.now() + TOAST_DURATION_MS;
     return () => {
       if (toast.action && performance.now() < deadline) showToast(toast);
     };
