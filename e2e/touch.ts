@@ -27,18 +27,20 @@ export async function dragByTouch(source: Locator, target: Locator, holdMs = 0) 
   const [start, end] = [await getCentre(source), await getCentre(target)];
   const sendTouch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  const path = Array.from({ length: DRAG_STEP_COUNT }, (_, index) => {
+  const [firstPoint, ...laterPoints] = Array.from({ length: DRAG_STEP_COUNT }, (_, index) => {
     const fraction = (index + 1) / DRAG_STEP_COUNT;
     return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
   });
 
-  // Without a hold the events are sent together, because a slow reply would make a long press.
+  // Without a hold the first move follows at once, because a slow reply would make a long press.
   const touchStart = sendTouch('touchStart', [start]);
   if (holdMs > 0) await touchStart.then(() => waitInPage(page, holdMs));
-  await Promise.all([touchStart, ...path.map((point) => sendTouch('touchMove', [point]))]);
-  // Chromium may merge those moves into one, which only activates a gesture. This one updates it.
-  await waitInPage(page, REST_MS);
-  await sendTouch('touchMove', [{ x: end.x + 1, y: end.y }]);
+  await Promise.all([touchStart, sendTouch('touchMove', [firstPoint])]);
+  for (const point of laterPoints) {
+    // Chromium merges the moves of one frame, and a single move only activates a gesture.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await sendTouch('touchMove', [point]);
+  }
   await waitInPage(page, REST_MS);
   await sendTouch('touchEnd', []);
 }

@@ -1,5 +1,5 @@
-import { expect, test } from '../fixtures';
-import { dragByTouch } from '../touch';
+import { expect, test } from '@/e2e/fixtures';
+import { dragByTouch } from '@/e2e/touch';
 
 const LINKED_NOTE = 'பேச்சுப் போட்டியை இதில் தொடங்கலாம்';
 

@@ -1,4 +1,4 @@
-import { expect, test } from '../fixtures';
+import { expect, test } from '@/e2e/fixtures';
 
 const PROGRESS_SAVE_INTERVAL_MS = 2000;
 
