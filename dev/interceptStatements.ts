@@ -5,15 +5,15 @@ export function interceptStatements(
   connection: SqlConnection,
   beforeStatement: (sql: string) => void | Promise<void>,
 ): SqlConnection {
-  async function intercept<Result>(sql: string, run: () => Promise<Result>): Promise<Result> {
+  async function runStatement<Result>(sql: string, run: () => Promise<Result>): Promise<Result> {
     await beforeStatement(sql);
     return run();
   }
   return {
-    execAsync: (sql) => intercept(sql, () => connection.execAsync(sql)),
-    runAsync: (sql, values) => intercept(sql, () => connection.runAsync(sql, values)),
-    getAllAsync: (sql, values) => intercept(sql, () => connection.getAllAsync(sql, values)),
-    getFirstAsync: (sql, values) => intercept(sql, () => connection.getFirstAsync(sql, values)),
+    execAsync: (sql) => runStatement(sql, () => connection.execAsync(sql)),
+    runAsync: (sql, values) => runStatement(sql, () => connection.runAsync(sql, values)),
+    getAllAsync: (sql, values) => runStatement(sql, () => connection.getAllAsync(sql, values)),
+    getFirstAsync: (sql, values) => runStatement(sql, () => connection.getFirstAsync(sql, values)),
     closeAsync: () => connection.closeAsync(),
   };
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CardForm } from '@/app/cards/CardForm';
-import { LoadingIndicator } from '@/components/LoadingIndicator';
-import { Screen } from '@/components/Screen';
+import { PendingScreen } from '@/components/PendingScreen';
 import { CARD_STRINGS } from '@/constants/strings/cards';
 import { buildSelectionDraft } from '@/domain/cardDrafts';
 import { useStudyCard } from '@/hooks/useStudyCards';
@@ -20,11 +19,7 @@ export function CardEditorScreen({ route: { params } }: RouteProps<'CardEditor'>
 function StoredCardEditor({ cardId }: { cardId: string }): ReactElement {
   const card = useStudyCard(cardId);
   if (card === undefined) {
-    return (
-      <Screen isModal title={CARD_STRINGS.editCard}>
-        <LoadingIndicator />
-      </Screen>
-    );
+    return <PendingScreen isModal title={CARD_STRINGS.editCard} />;
   }
   return <CardForm cardId={cardId} initialDraft={card ?? EMPTY_DRAFT} />;
 }

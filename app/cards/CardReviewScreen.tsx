@@ -7,7 +7,7 @@ import { GRADE_BUTTON_HEIGHT, GradeButtons } from '@/app/cards/GradeButtons';
 import { ReviewSummary } from '@/app/cards/ReviewSummary';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { LoadingIndicator } from '@/components/LoadingIndicator';
+import { PendingScreen } from '@/components/PendingScreen';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import { SPACING } from '@/constants/layout';
@@ -21,11 +21,7 @@ import { DOUBLE_TAP_TIMEOUT_MS, useActionLock } from '@/utils/useActionLock';
 export function CardReviewScreen(): ReactElement {
   const queue = useReviewQueue();
   if (queue) return <ReviewSession queue={queue} />;
-  return (
-    <Screen isModal>
-      <LoadingIndicator />
-    </Screen>
-  );
+  return <PendingScreen isModal />;
 }
 
 function ReviewSession({ queue }: { queue: readonly StudyCard[] }): ReactElement {

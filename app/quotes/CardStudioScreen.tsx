@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { buildQuotes } from '@/app/quotes/buildQuotes';
 import { CardStudio } from '@/app/quotes/CardStudio';
 import { PassageTooLong } from '@/app/quotes/PassageTooLong';
-import { LoadingIndicator } from '@/components/LoadingIndicator';
-import { Screen } from '@/components/Screen';
+import { PendingScreen } from '@/components/PendingScreen';
 import { CARD_STUDIO_STRINGS } from '@/constants/strings/quotes';
 import { useSavedQuote } from '@/hooks/useSavedQuotes';
 import { useLatestCardStyle } from '@/hooks/useShareCards';
@@ -16,11 +15,7 @@ export function CardStudioScreen({ route }: RouteProps<'CardStudio'>): ReactElem
   const savedQuote = useSavedQuote(quoteId);
   const latestStyle = useLatestCardStyle(quoteId);
   if (savedQuote === undefined || latestStyle === undefined) {
-    return (
-      <Screen title={CARD_STUDIO_STRINGS.title}>
-        <LoadingIndicator />
-      </Screen>
-    );
+    return <PendingScreen title={CARD_STUDIO_STRINGS.title} />;
   }
 
   const quote = buildQuotes(savedQuote ? [savedQuote] : []).find(({ id }) => id === quoteId);

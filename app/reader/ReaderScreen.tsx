@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ArticleReader } from '@/app/reader/ArticleReader';
 import { CoverStack } from '@/components/CoverStack';
 import { EmptyState } from '@/components/EmptyState';
-import { LoadingIndicator } from '@/components/LoadingIndicator';
+import { PendingScreen } from '@/components/PendingScreen';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { COMMON_STRINGS } from '@/constants/strings/common';
@@ -36,11 +36,7 @@ export function ReaderScreen({ route }: RouteProps<'Reader'>): ReactElement {
     );
   }
   if (progress === undefined || !annotations) {
-    return (
-      <Screen>
-        <LoadingIndicator />
-      </Screen>
-    );
+    return <PendingScreen />;
   }
 
   // A stored position of 0 resumes at the cover, not at the first paragraph.

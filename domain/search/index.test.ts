@@ -6,17 +6,17 @@ function buildArticle(id, ...bodyTa) {
   return { id, titleTa: '', bodyTa };
 }
 
-function search(articles, query, aliases) {
+function findResults(articles, query, aliases) {
   return searchArticles(createSearchIndex(articles, aliases), query);
 }
 
 function findIds(articles, query) {
-  return search(articles, query).map(({ articleId }) => articleId);
+  return findResults(articles, query).map(({ articleId }) => articleId);
 }
 
 /** Searches one paragraph. Returns its marked words, or null when it does not match. */
 function findMatch(paragraph, query, aliases) {
-  const [result] = search([buildArticle('article', paragraph)], query, aliases);
+  const [result] = findResults([buildArticle('article', paragraph)], query, aliases);
   if (!result) {
     return null;
   }
@@ -208,7 +208,7 @@ describe('several terms', () => {
   test('the result points to the paragraph that has the phrase', () => {
     const article = buildArticle('article', 'உணவு', 'உணவு தரும் மதிய நேரம்', 'மதிய உணவு');
 
-    expect(search([article], 'மதிய உணவு')[0].paragraphIndex).toBe(2);
+    expect(findResults([article], 'மதிய உணவு')[0].paragraphIndex).toBe(2);
   });
 });
 
@@ -247,7 +247,7 @@ describe('ranking', () => {
 test('a match in the title alone points to the first paragraph', () => {
   const article = { id: 'dams', titleTa: 'வைகை அணை', bodyTa: ['பாசனம்', 'நீர்'] };
 
-  expect(search([article], 'அணை')).toEqual([
+  expect(findResults([article], 'அணை')).toEqual([
     {
       articleId: 'dams',
       paragraphIndex: 0,
@@ -325,7 +325,7 @@ describe('arbitrary input', () => {
 
     const property = fc.property(textArbitrary, textArbitrary, (text, query) => {
       const body = `${text} ${query}`;
-      const ranges = search([buildArticle('article', body)], query).flatMap(
+      const ranges = findResults([buildArticle('article', body)], query).flatMap(
         ({ matchRanges }) => matchRanges,
       );
       const offsets = [0, ...ranges.flatMap(({ start, end }) => [start, end]), body.length];

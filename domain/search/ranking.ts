@@ -1,6 +1,7 @@
 import type { Hit, Occurrence, SearchResult } from '@/domain/search/types';
 import type { TextRange } from '@/types/text';
 import { addToGroup, groupBy } from '@/utils/groupBy';
+import { sum } from '@/utils/number';
 
 /** Criteria in descending order of importance. A larger value ranks higher. */
 type Score = readonly number[];
@@ -47,7 +48,7 @@ function getMinDistance(hits: readonly Hit[]): number {
 }
 
 function sumDistances(hitsByTerm: readonly Hit[][]): number {
-  return hitsByTerm.reduce((sum, hits) => sum + getMinDistance(hits), 0);
+  return sum(hitsByTerm.map(getMinDistance));
 }
 
 /** Counts the terms whose closest spelling occurs in the form that was typed. */
