@@ -1,21 +1,25 @@
 import { readFileSync } from 'node:fs';
 
 import { type AppDriver, expect } from '@/e2e/fixtures';
+import { scrollUntilMounted } from '@/e2e/lists';
 import { buildSavedQuote } from '@/test/factories/quotes';
 import { DEFAULT_SETTINGS } from '@/types/settings';
 
 /** Opens the studio for the listed quote whose text is `textTa`. */
 export async function openStudio({ page }: AppDriver, textTa: string) {
-  const listItem = page.getByRole('article').filter({ hasText: textTa });
-  // The list mounts only the quotes near its scroll position.
-  await page.getByRole('article').first().waitFor();
-  while ((await listItem.count()) === 0) {
-    await page
-      .getByRole('article')
-      .last()
-      .evaluate((element) => element.scrollIntoView());
-  }
+  const listItems = page.getByRole('article');
+  const listItem = listItems.filter({ hasText: textTa });
+  await scrollUntilMounted(listItems, listItem);
   await listItem.getByLabel('பட அட்டை செய்').dispatchEvent('click');
+}
+
+export async function setFontSize({ page }: AppDriver, size: 'smallest' | 'largest') {
+  const name = size === 'smallest' ? 'எழுத்தைச் சிறிதாக்கு' : 'எழுத்தைப் பெரிதாக்கு';
+  const stepButton = page.getByRole('button', { name });
+  await expect(page.getByTestId('card-quote')).toBeVisible();
+  // A quote that fits only at the smallest size has no size control.
+  if (await stepButton.isHidden()) return;
+  while (await stepButton.isEnabled()) await stepButton.dispatchEvent('click');
 }
 
 /** Restores a backup whose only saved quote has the fields of `quote`, and opens Quotes. */

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { waitForFrame, waitInPage } from '@/e2e/timing';
+
 const LONG_PRESS_MS = 700;
 /** Lifting a moving finger is a fling, and Chromium drops the tap that follows one. */
 const REST_MS = 200;
@@ -13,11 +15,6 @@ export function getWord(page: Page, paragraphIndex: number, wordIndex: number) {
 async function getCentre(locator: Locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
-}
-
-/** A page timer fires after the gesture's own timer, however slow the machine is. */
-function waitInPage(page: Page, delayMs: number) {
-  return page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), delayMs);
 }
 
 /** Sends real touch events: down on `source`, a pause of `holdMs`, a move to `target`, and up. */
@@ -38,7 +35,7 @@ export async function dragByTouch(source: Locator, target: Locator, holdMs = 0) 
   await Promise.all([touchStart, sendTouch('touchMove', [firstPoint])]);
   for (const point of laterPoints) {
     // Chromium merges the moves of one frame, and a single move only activates a gesture.
-    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await waitForFrame(page);
     await sendTouch('touchMove', [point]);
   }
   await waitInPage(page, REST_MS);

@@ -13,7 +13,7 @@ import {
   measureGlyphs,
   measureWhitePixels,
 } from '@/e2e/measurements';
-import { openStudio, restoreSavedQuote } from '@/e2e/quotes';
+import { openStudio, restoreSavedQuote, setFontSize } from '@/e2e/quotes';
 import { getContrastRatio } from '@/test/contrast';
 import { MAX_PASSAGE_LETTERS } from '@/types/quotes';
 import { countLetters } from '@/utils/text';
@@ -37,13 +37,6 @@ function listLongestPassages() {
       return passage.join(' ');
     });
   });
-}
-
-async function setFontSize({ page }: AppDriver, size: 'smallest' | 'largest') {
-  const label = size === 'smallest' ? 'எழுத்தைச் சிறிதாக்கு' : 'எழுத்தைப் பெரிதாக்கு';
-  const enabledStepButton = page.getByLabel(label).and(page.locator(':enabled'));
-  await expect(page.getByTestId('card-quote')).toBeVisible();
-  while (await enabledStepButton.isVisible()) await enabledStepButton.dispatchEvent('click');
 }
 
 async function expectCardTextToFit({ page }: AppDriver) {

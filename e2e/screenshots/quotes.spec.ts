@@ -1,7 +1,7 @@
 import { CARD_STUDIO_STRINGS } from '@/constants/strings/quotes';
 import { BUNDLED_QUOTES } from '@/content/quotes';
 import { expect, test } from '@/e2e/fixtures';
-import { openStudio, restoreSavedQuote } from '@/e2e/quotes';
+import { openStudio, restoreSavedQuote, setFontSize } from '@/e2e/quotes';
 
 const QUOTE_TEXT = BUNDLED_QUOTES[2].textTa;
 
@@ -45,8 +45,7 @@ test('the studio at the largest size that fits', async ({ app, page }) => {
   await app.open();
   await app.openMenuEntry('பொன்மொழி');
   await openStudio(app, QUOTE_TEXT);
-  const increaseButton = page.getByRole('button', { name: 'எழுத்தைப் பெரிதாக்கு' });
-  while (await increaseButton.isEnabled()) await increaseButton.tap();
+  await setFontSize(app, 'largest');
   await page.getByText(CARD_STUDIO_STRINGS.largestFit).scrollIntoViewIfNeeded();
   await app.capture('card-studio-largest');
 });
