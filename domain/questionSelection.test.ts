@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import { createSeededRandom } from '@/dev/seededRandom';
 import { selectDailyQuestionIds, selectTimedQuestionIds } from '@/domain/questionSelection';
-import { createSeededRandom } from '@/test/database';
 import { addDaysToDateKey } from '@/utils/date';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 50 };

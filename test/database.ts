@@ -1,20 +1,13 @@
-import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
-import { mersenne } from 'pure-rand/generator/mersenne';
-
 import { createCommandContext } from '@/database/commandContext';
 import { openDatabase } from '@/database/openDatabase';
 import { insertRows } from '@/database/statements';
 import { interceptStatements } from '@/dev/interceptStatements';
+import { createSeededRandom } from '@/dev/seededRandom';
 import { openSqlJsConnection } from '@/test/sqlJsConnection';
 import type { Command, SqlValue, TableName } from '@/types/database';
 
 /** The instant at which every test starts: 10:00 on 15 July 2027 in Asia/Kolkata. */
 export const TEST_NOW = new Date('2027-07-15T10:00:00+05:30');
-
-export function createSeededRandom(seed: number) {
-  const generator = mersenne(seed);
-  return () => uniformFloat64(generator);
-}
 
 export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
 

@@ -10,7 +10,11 @@ import type { SqlConnection } from '@/types/database';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/types/settings';
 
 /** Opens an in-memory database with the data, settings and faults that `parameters` describe. */
-export async function openScenarioConnection(parameters: URLSearchParams): Promise<SqlConnection> {
+export async function openScenarioConnection(
+  parameters: URLSearchParams,
+  now: Date,
+  getRandom: () => number,
+): Promise<SqlConnection> {
   const connection = await openDatabaseAsync(':memory:', { useNewConnection: true });
   const result = await openDatabase(async () => connection);
   if (!result.ok) throw new Error(`Cannot migrate the scenario database: ${result.errorCode}`);
@@ -18,9 +22,8 @@ export async function openScenarioConnection(parameters: URLSearchParams): Promi
   const overrides: object = JSON.parse(parameters.get('settings') ?? '{}');
   await result.database.runTransaction(async (transaction) => {
     await upsertSettings(transaction, settingsSchema.parse({ ...DEFAULT_SETTINGS, ...overrides }));
-    if (parameters.get('data') === 'sample') await insertSampleData(transaction, new Date());
-    if (parameters.get('data') === 'heavy')
-      await insertHeavyUsage(transaction, 1, new Date(), Math.random);
+    if (parameters.get('data') === 'sample') await insertSampleData(transaction, now);
+    if (parameters.get('data') === 'heavy') await insertHeavyUsage(transaction, 1, now, getRandom);
   });
   if (parameters.get('data') === 'newer') {
     await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
