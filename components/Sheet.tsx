@@ -1,88 +1,21 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { ReduceMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
-import { Overlay } from '@/components/Overlay';
-import { CONTENT_COLUMN, RADII, SPACING } from '@/constants/layout';
-import { COMMON_STRINGS } from '@/constants/strings/common';
-import { MAX_BAR_TEXT_SCALE } from '@/constants/typography';
-import { useTheme } from '@/context/ThemeContext';
-
-const VERTICAL_DRAG_THRESHOLDS: [number, number] = [-12, 12];
-
-interface SheetProps {
-  title: string;
-  onClose: () => void;
-}
+import { SheetFrame, type SheetProps, useSheetContentStyle } from '@/components/SheetFrame';
+import { SheetHeader } from '@/components/SheetHeader';
 
 /** A modal bottom sheet, sized to its scrolling content. It is open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps>): ReactElement {
-  const { isMotionReduced } = useTheme();
-  const insets = useSafeAreaInsets();
+  const contentStyle = useSheetContentStyle();
   return (
-    <Overlay label={title} onClose={onClose}>
-      <BottomSheet
-        enablePanDownToClose
-        // Leaves horizontal drags to a slider in the content.
-        activeOffsetY={VERTICAL_DRAG_THRESHOLDS}
-        topInset={insets.top + SPACING.xxl}
-        overrideReduceMotion={isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never}
-        onClose={onClose}
-        // The library's defaults merge the content into one element and label it in English.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-      >
-        <BottomSheetScrollView>
-          <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.screen }]}>
-            <View style={styles.titleRow}>
-              <AppText
-                role="heading"
-                variant="heading"
-                maxScale={MAX_BAR_TEXT_SCALE}
-                style={styles.title}
-              >
-                {title}
-              </AppText>
-              <IconButton icon="close" label={COMMON_STRINGS.close} onPress={onClose} />
-            </View>
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
-    </Overlay>
+    <SheetFrame title={title} onClose={onClose}>
+      <BottomSheetScrollView>
+        <View style={contentStyle}>
+          <SheetHeader title={title} onClose={onClose} />
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </SheetFrame>
   );
 }
-
-function SheetBackground({ style }: Pick<ViewProps, 'style'>): ReactElement {
-  const { colors, outline } = useTheme();
-  return <View style={[style, outline, styles.background, { backgroundColor: colors.surface }]} />;
-}
-
-function SheetHandle(): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View style={styles.handle}>
-      <View style={[styles.handleBar, { backgroundColor: colors.border }]} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  background: {
-    borderTopLeftRadius: RADII.feature,
-    borderTopRightRadius: RADII.feature,
-    borderBottomWidth: 0,
-  },
-  handle: { alignItems: 'center', paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-  handleBar: { width: 40, height: 4, borderRadius: RADII.pill },
-  content: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingHorizontal: SPACING.screen },
-  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
-  title: { flex: 1 },
-});

@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { findArticle } from '@/content/articles';
 import { advanceTime, flushUpdates } from '@/test/clock';
+import { pressListRow } from '@/test/lists';
 import { press } from '@/test/renderApp';
 
 // Jest has no layout engine, so tests report these heights to the Reader.
@@ -35,7 +36,7 @@ export async function layOutArticle({
 /** Opens an article from the Library and lays it out. Home or Library must be showing. */
 export async function openArticle(articleId: string, layout = {}) {
   await press('நூலகம்', 'tab');
-  await press(new RegExp(`^${findArticle(articleId).titleTa},`));
+  await pressListRow('library-list', new RegExp(`^${findArticle(articleId).titleTa},`));
   await layOutArticle(layout);
 }
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { ChoiceRow } from '@/components/ChoiceRow';
-import { Sheet } from '@/components/Sheet';
+import { ListSheet } from '@/components/ListSheet';
 import { ANNOTATION_STRINGS } from '@/constants/strings/annotations';
 import { ARTICLES } from '@/content/articles';
 import type { AnnotationEntry } from '@/types/annotations';
@@ -32,19 +31,21 @@ export function ArticleFilterSheet({
     })).filter(({ entryCount }) => entryCount > 0),
   ];
   return (
-    <Sheet title={ANNOTATION_STRINGS.filterByArticle} onClose={onClose}>
-      <View role="radiogroup" aria-label={ANNOTATION_STRINGS.filterByArticle}>
-        {options.map(({ id, label, entryCount }) => (
-          <ChoiceRow
-            key={label}
-            role="radio"
-            label={label}
-            description={ANNOTATION_STRINGS.formatEntryCount(entryCount)}
-            isChecked={id === articleId}
-            onPress={() => onSelect(id)}
-          />
-        ))}
-      </View>
-    </Sheet>
+    <ListSheet
+      title={ANNOTATION_STRINGS.filterByArticle}
+      role="radiogroup"
+      data={options}
+      keyExtractor={(option) => option.label}
+      renderItem={({ item: { id, label, entryCount } }) => (
+        <ChoiceRow
+          role="radio"
+          label={label}
+          description={ANNOTATION_STRINGS.formatEntryCount(entryCount)}
+          isChecked={id === articleId}
+          onPress={() => onSelect(id)}
+        />
+      )}
+      onClose={onClose}
+    />
   );
 }

@@ -1,12 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { ArticlePickerSheet } from '@/components/ArticlePickerSheet';
 import { Card } from '@/components/Card';
 import { ChoiceRow } from '@/components/ChoiceRow';
-import { Divider } from '@/components/Divider';
 import { ListRow } from '@/components/ListRow';
-import { Sheet } from '@/components/Sheet';
 import { SPACING } from '@/constants/layout';
 import { CARD_STRINGS } from '@/constants/strings/cards';
 import { ARTICLES, findArticle } from '@/content/articles';
@@ -25,19 +23,9 @@ export function SourceArticleField({ articleId, onChange }: SourceArticleFieldPr
     setIsPickerOpen(true);
   }
 
-  function renderOption(optionId: string | null, label: string): ReactElement {
-    return (
-      <ChoiceRow
-        key={optionId}
-        role="radio"
-        isChecked={optionId === articleId}
-        label={label}
-        onPress={() => {
-          onChange(optionId);
-          setIsPickerOpen(false);
-        }}
-      />
-    );
+  function selectArticle(selectedId: string | null): void {
+    onChange(selectedId);
+    setIsPickerOpen(false);
   }
 
   return (
@@ -51,20 +39,22 @@ export function SourceArticleField({ articleId, onChange }: SourceArticleFieldPr
         />
       </Card>
       {isPickerOpen && (
-        <Sheet title={CARD_STRINGS.sourceArticle} onClose={() => setIsPickerOpen(false)}>
-          {renderOption(null, CARD_STRINGS.noSourceArticle)}
-          {CATEGORIES.map((category) => (
-            <View key={category.id}>
-              <Divider />
-              <AppText role="heading" weight="bold" color="primary" style={styles.categoryName}>
-                {category.nameTa}
-              </AppText>
-              {ARTICLES.filter((article) => article.categoryId === category.id).map((article) =>
-                renderOption(article.id, article.titleTa),
-              )}
-            </View>
-          ))}
-        </Sheet>
+        <ArticlePickerSheet
+          title={CARD_STRINGS.sourceArticle}
+          categories={CATEGORIES}
+          articles={ARTICLES}
+          role="radio"
+          checkedIds={articleId === null ? [] : [articleId]}
+          onPressArticle={selectArticle}
+          onClose={() => setIsPickerOpen(false)}
+        >
+          <ChoiceRow
+            role="radio"
+            label={CARD_STRINGS.noSourceArticle}
+            isChecked={articleId === null}
+            onPress={() => selectArticle(null)}
+          />
+        </ArticlePickerSheet>
       )}
     </>
   );
@@ -72,5 +62,4 @@ export function SourceArticleField({ articleId, onChange }: SourceArticleFieldPr
 
 const styles = StyleSheet.create({
   field: { marginTop: SPACING.sm, paddingVertical: SPACING.xs },
-  categoryName: { marginTop: SPACING.lg },
 });

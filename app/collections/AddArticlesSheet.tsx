@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { ChoiceRow } from '@/components/ChoiceRow';
-import { Sheet } from '@/components/Sheet';
+import { ArticlePickerSheet } from '@/components/ArticlePickerSheet';
 import { COLLECTION_STRINGS } from '@/constants/strings/collections';
 import { ARTICLES } from '@/content/articles';
 import { CATEGORIES } from '@/content/categories';
@@ -27,23 +24,14 @@ export function AddArticlesSheet({ collection, onClose }: AddArticlesSheetProps)
   }
 
   return (
-    <Sheet title={COLLECTION_STRINGS.addArticles} onClose={onClose}>
-      {CATEGORIES.map((category) => (
-        <View key={category.id}>
-          <AppText role="heading" weight="bold" color="primary">
-            {category.nameTa}
-          </AppText>
-          {ARTICLES.filter((article) => article.categoryId === category.id).map((article) => (
-            <ChoiceRow
-              key={article.id}
-              role="checkbox"
-              label={article.titleTa}
-              isChecked={memberIds.includes(article.id)}
-              onPress={() => toggleArticle(article.id)}
-            />
-          ))}
-        </View>
-      ))}
-    </Sheet>
+    <ArticlePickerSheet
+      title={COLLECTION_STRINGS.addArticles}
+      categories={CATEGORIES}
+      articles={ARTICLES}
+      role="checkbox"
+      checkedIds={memberIds}
+      onPressArticle={toggleArticle}
+      onClose={onClose}
+    />
   );
 }

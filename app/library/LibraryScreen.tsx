@@ -17,6 +17,9 @@ import { loadSearchIndex } from '@/hooks/useArticleSearch';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useReadingProgressRows } from '@/hooks/useReadingProgress';
 
+/** Two category cards fill a tablet's screen. */
+const INITIAL_CARD_COUNT = 2;
+
 export function LibraryScreen(): ReactElement {
   const progressRows = useReadingProgressRows();
   const [query, setQuery] = useState('');
@@ -47,7 +50,10 @@ export function LibraryScreen(): ReactElement {
       </HeroHeader>
       {deferredQuery === '' ? (
         <FlatList
+          testID="library-list"
           data={CATEGORIES}
+          initialNumToRender={INITIAL_CARD_COUNT}
+          maxToRenderPerBatch={1}
           contentContainerStyle={SCREEN_CONTENT}
           renderItem={({ item }) => <CategoryCard category={item} progressRows={progressRows} />}
           keyboardDismissMode="on-drag"

@@ -7,6 +7,7 @@ import { ARTICLES } from '@/content/articles';
 import { BUNDLED_QUOTES } from '@/content/quotes';
 import { layOutCardText } from '@/domain/quoteCardLayout';
 import { type AppDriver, expect, test } from '@/e2e/fixtures';
+import { openLibraryAt } from '@/e2e/library';
 import {
   findBrokenWords,
   listPngColors,
@@ -55,9 +56,9 @@ test.describe('Indic rendering at 320 dp', () => {
   for (const fontScale of [100, 200]) {
     test(`keeps a heading whole at ${fontScale} %`, async ({ app, page }) => {
       await app.open({ settings: JSON.stringify({ fontScale }) });
-      await app.press('நூலகம்', 'tab');
-
       const heading = page.getByRole('heading', { name: INDIC_SAMPLE });
+
+      await openLibraryAt(app, heading);
       await heading.scrollIntoViewIfNeeded();
 
       await expect(heading).toBeInViewport({ ratio: 1 });

@@ -1,5 +1,6 @@
 import article from '@/content/articles/midday-meals.json';
 import { expect, test } from '@/e2e/fixtures';
+import { openArticle } from '@/e2e/library';
 import { dragByTouch, getWord, longPressAndDrag } from '@/e2e/touch';
 
 const PARAGRAPH = 2;
@@ -9,8 +10,7 @@ test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 test.beforeEach(async ({ app, page }) => {
   await app.open({ data: 'empty' });
-  await app.press('நூலகம்', 'tab');
-  await app.press(new RegExp(`^${article.titleTa},`));
+  await openArticle(app, article.titleTa);
   await page.getByTestId('article-footer').waitFor();
   await getWord(page, PARAGRAPH, 0).evaluate((word) => word.parentElement.scrollIntoView());
 });

@@ -1,8 +1,8 @@
 import { type AppDriver, expect, test } from '@/e2e/fixtures';
+import { openArticle } from '@/e2e/library';
 
 async function openPicker(app: AppDriver) {
-  await app.press('நூலகம்', 'tab');
-  await app.press(/^மதிய உணவுத் திட்டம்,/);
+  await openArticle(app, 'மதிய உணவுத் திட்டம்');
   await app.press('மேலும்');
   await app.press('கட்டுரையைத் தொகுப்பில் சேர்');
   await expect(app.page.getByText('புதிய தொகுப்பு')).toBeVisible();

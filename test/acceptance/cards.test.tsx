@@ -7,6 +7,7 @@ import { advanceTime, flushUpdates } from '@/test/clock';
 import { silenceErrorLog } from '@/test/console';
 import { resumeAppAt } from '@/test/device';
 import { buildCardReview, buildStudyCard } from '@/test/factories/studyCards';
+import { pressListRow } from '@/test/lists';
 import { press, typeText } from '@/test/renderApp';
 
 const CARD = buildStudyCard({ box: 4, dueDate: '2027-07-20' });
@@ -73,7 +74,7 @@ describe('the editor', () => {
     await fillNewCard(' எந்த ஆண்டு? ', '1956\n');
 
     await press(/^தொடர்புடைய கட்டுரை/);
-    await press(findArticle('midday-meals').titleTa, 'radio');
+    await pressListRow('sheet-list', findArticle('midday-meals').titleTa, 'radio');
     await press('சேமி');
 
     expect(await db.selectRows('studyCards')).toMatchObject([

@@ -9,6 +9,7 @@ import {
   buildCollection,
   buildHighlightItem,
 } from '@/test/factories/collections';
+import { pressListRow } from '@/test/lists';
 import {
   getRequestedScrollOffset,
   HEADER_HEIGHT,
@@ -112,8 +113,8 @@ describe('a collection', () => {
   test('appends an article that is unchecked and checked again', async () => {
     await press('கட்டுரைகளைச் சேர்');
 
-    await press('மதிய உணவுத் திட்டம்', 'checkbox');
-    await press('மதிய உணவுத் திட்டம்', 'checkbox');
+    await pressListRow('sheet-list', 'மதிய உணவுத் திட்டம்', 'checkbox');
+    await pressListRow('sheet-list', 'மதிய உணவுத் திட்டம்', 'checkbox');
 
     expect(await selectOrderedRefIds(db)).toEqual(['highlight-1', 'midday-meals']);
   });
