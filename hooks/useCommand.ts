@@ -14,12 +14,14 @@ interface CommandOptions<Input, Result> {
   tables: readonly TableName[];
   /** Runs after the commit, even if the calling screen has unmounted. */
   onSuccess?: (result: Result, input: Input) => void;
+  /** Pass false when the calling screen shows the failure itself. */
+  showsErrorToast?: boolean;
 }
 
 /** Wraps `command` as a mutation that reports a failure and settles after the queries refresh. */
 export function useCommand<Input, Result>(
   command: Command<Input, Result>,
-  { tables, onSuccess }: CommandOptions<Input, Result>,
+  { tables, onSuccess, showsErrorToast = true }: CommandOptions<Input, Result>,
 ): CommandMutation<Input, Result> {
   const database = useDatabase();
   const queryClient = useQueryClient();
@@ -33,7 +35,7 @@ export function useCommand<Input, Result>(
     onSuccess,
     onError: (error) => {
       console.error(`Command ${command.name} failed`, error);
-      showToast({ message: COMMON_STRINGS.writeFailed, isError: true });
+      if (showsErrorToast) showToast({ message: COMMON_STRINGS.writeFailed, isError: true });
     },
     onSettled: () =>
       queryClient.invalidateQueries({

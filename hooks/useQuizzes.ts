@@ -71,7 +71,7 @@ export function useAttemptResult(attemptId: string): AttemptResult | undefined {
 }
 
 export function useStartQuiz(): CommandMutation<QuizMode, StartQuizResult> {
-  return useCommand(startQuiz, { tables: WRITTEN_TABLES });
+  return useCommand(startQuiz, { tables: WRITTEN_TABLES, showsErrorToast: false });
 }
 
 export function useAnswerQuestion(): CommandMutation<AnswerInput, QuizAttempt | null> {

@@ -10,10 +10,12 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { QUIZ_STRINGS } from '@/constants/strings/quiz';
 import { useStartQuiz } from '@/hooks/useQuizzes';
 import type { RouteProps } from '@/types/navigation';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 
 export function QuizScreen({ route, navigation }: RouteProps<'Quiz'>): ReactElement {
   const { mode } = route.params;
   const { mutate: startQuiz, data: startResult, isError } = useStartQuiz();
+  useAnnouncement(isError ? QUIZ_STRINGS.startFailedTitle : undefined);
 
   useEffect(() => startQuiz(mode), [startQuiz, mode]);
 

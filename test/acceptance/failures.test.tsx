@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
+import { ARTICLES } from '@/content/articles';
 import { silenceErrorLog } from '@/test/console';
 import { createTestDatabase } from '@/test/database';
-import { press, renderApp } from '@/test/renderApp';
+import { openMenuEntry, press, renderApp } from '@/test/renderApp';
 
 const FIRST_ARTICLE_BUTTON = 'முதல் கட்டுரையில் தொடங்குங்கள்';
 
@@ -60,4 +62,35 @@ test('a failed settings write is reported and reverted', async () => {
 
   expect(screen.getAllByText(/^சேமிக்க முடியவில்லை/)).not.toHaveLength(0);
   expect(screen.getByRole('switch', { name: 'அதிக நிற வேறுபாடு' })).not.toBeChecked();
+});
+
+test('a link to a removed article offers the Library', async () => {
+  await renderApp();
+  const articleId = jest.replaceProperty(ARTICLES[0], 'id', 'removed');
+
+  await press(FIRST_ARTICLE_BUTTON);
+  articleId.restore();
+
+  expect(screen.getByText('இந்தக் கட்டுரை இப்போது இல்லை')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'நூலகத்துக்குச் செல்' })).toBeOnTheScreen();
+});
+
+describe('a quiz that fails to start', () => {
+  const FAILURE_TITLE = 'சவாலைத் தொடங்க முடியவில்லை';
+
+  beforeEach(async () => {
+    const { db } = await renderApp();
+    await openMenuEntry('வினாடி வினா');
+    db.failStatements(/INSERT INTO activeQuizzes/);
+    await press('விடையளிக்கத் தொடங்கு');
+  });
+
+  test('shows its own message, with no toast over it', () => {
+    expect(screen.getByText(FAILURE_TITLE)).toBeOnTheScreen();
+    expect(screen.queryByText(/^சேமிக்க முடியவில்லை/)).toBeNull();
+  });
+
+  test('is announced', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(FAILURE_TITLE);
+  });
 });
