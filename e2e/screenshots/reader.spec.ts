@@ -19,11 +19,15 @@ test('appearance sheet', async ({ app }) => {
   await app.capture('reader-appearance');
 });
 
-test('failed appearance change', async ({ app }) => {
+test('failed appearance change', async ({ app, page }) => {
   await app.open({ failSql: 'INTO settings' });
   await app.press(/தொடர்ந்து படிக்க/);
   await app.press('எழுத்தின் அளவு');
+  const contrastSwitch = page.getByRole('switch', { name: 'அதிக நிற வேறுபாடு' });
+  const wasChecked = await contrastSwitch.isChecked();
   await app.press('அதிக நிற வேறுபாடு', 'switch');
+  await expect(page.getByRole('dialog').getByText(/^சேமிக்க முடியவில்லை/)).toBeVisible();
+  await expect(contrastSwitch).toBeChecked({ checked: wasChecked });
   await app.capture('error-write-failed');
 });
 
