@@ -1,8 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 
-/** 10:00 in Asia/Kolkata. With the seed, it gives every run the same questions and calendar. */
-const START_TIME = '2027-07-15T04:30:00Z';
+import { TEST_NOW } from '@/test/database';
+
+/** With `TEST_NOW`, it gives every run the same questions and calendar. */
 const RANDOM_SEED = '1';
 const SAFE_AREA_INSETS = { top: 36, bottom: 20 };
 const ANIMATION_SETTLE_MS = 600;
@@ -27,7 +28,7 @@ export class AppDriver {
   async open({ data = 'sample', ...scenario }: Scenario = {}) {
     const query = new URLSearchParams({
       data,
-      startTime: START_TIME,
+      startTime: TEST_NOW.toISOString(),
       seed: RANDOM_SEED,
       settings: JSON.stringify(this.settings),
       ...scenario,

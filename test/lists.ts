@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '@/test/clock';
+import { fireLayout, VIEWPORT_HEIGHT, VIEWPORT_WIDTH } from '@/test/layout';
 import { press } from '@/test/renderApp';
 
-const VIEWPORT = { x: 0, y: 0, width: 390, height: 700 };
 const CONTENT_HEIGHT = 3000;
 const BATCH_INTERVAL_MS = 50;
 const MAX_BATCH_COUNT = 10;
@@ -11,8 +11,8 @@ const MAX_BATCH_COUNT = 10;
 /** Reports a size to a virtualized list, waits until it mounts the row `name`, and presses it. */
 export async function pressListRow(listTestId: string, name: string | RegExp, role = 'button') {
   const list = screen.getByTestId(listTestId);
-  fireEvent(list, 'layout', { nativeEvent: { layout: VIEWPORT } });
-  fireEvent(list, 'contentSizeChange', VIEWPORT.width, CONTENT_HEIGHT);
+  fireLayout(list, VIEWPORT_HEIGHT);
+  fireEvent(list, 'contentSizeChange', VIEWPORT_WIDTH, CONTENT_HEIGHT);
   for (let batch = 0; batch < MAX_BATCH_COUNT; batch++) {
     if (screen.queryByRole(role, { name })) return press(name, role);
     await advanceTime(BATCH_INTERVAL_MS);

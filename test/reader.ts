@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { findArticle } from '@/content/articles';
 import { advanceTime, flushUpdates } from '@/test/clock';
+import { fireLayout, VIEWPORT_HEIGHT } from '@/test/layout';
 import { pressListRow } from '@/test/lists';
 import { press } from '@/test/renderApp';
 
@@ -12,13 +13,8 @@ import { press } from '@/test/renderApp';
 export const HEADER_HEIGHT = 400;
 export const PARAGRAPH_HEIGHT = 300;
 const FOOTER_HEIGHT = 500;
-const VIEWPORT_HEIGHT = 700;
 const WORD_WIDTH = 100;
 export const LINE_HEIGHT = 30;
-
-function fireLayout(element, height: number) {
-  fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
-}
 
 /** Waits for every batch of paragraphs to mount, then reports the article's layout. */
 export async function layOutArticle({

@@ -6,18 +6,15 @@ import { MILESTONES } from '@/content/milestones';
 import { updateSettings } from '@/database/commands/updateSettings';
 import { advanceTime } from '@/test/clock';
 import { createTestDatabase } from '@/test/database';
+import { fireLayout } from '@/test/layout';
 import { openMenuEntry, press, renderApp } from '@/test/renderApp';
 
 const MILESTONE = MILESTONES.find(({ id }) => id === '1954-chief-minister');
 const DECADE_HEIGHT = 500;
 
-function reportHeight(element, height: number) {
-  fireEvent(element, 'layout', { nativeEvent: { layout: { height } } });
-}
-
 async function mountAllDecades() {
   while (!screen.queryByText(MILESTONES.at(-1).captionTa)) await advanceTime(32);
-  screen.getAllByTestId('decade').forEach((decade) => reportHeight(decade, DECADE_HEIGHT));
+  screen.getAllByTestId('decade').forEach((decade) => fireLayout(decade, DECADE_HEIGHT));
 }
 
 async function openTimeline(settings = {}) {
@@ -55,7 +52,7 @@ describe('a milestone', () => {
     await openTimeline();
 
     await toggleMilestone();
-    reportHeight(screen.getByText(MILESTONE.detailTa), 320);
+    fireLayout(screen.getByText(MILESTONE.detailTa), 320);
 
     expect(screen.getByTestId('height-transition')).toHaveStyle({
       height: 320,
@@ -66,7 +63,7 @@ describe('a milestone', () => {
   test('collapses on a second press', async () => {
     await openTimeline();
     await toggleMilestone();
-    reportHeight(screen.getByText(MILESTONE.detailTa), 320);
+    fireLayout(screen.getByText(MILESTONE.detailTa), 320);
 
     await toggleMilestone();
     await advanceTime(220);
@@ -102,7 +99,7 @@ describe('a milestone', () => {
 describe('a decade chip', () => {
   test('jumps past an expanded earlier decade to the start of its own', async () => {
     await openTimeline();
-    reportHeight(screen.getAllByTestId('decade')[0], 820);
+    fireLayout(screen.getAllByTestId('decade')[0], 820);
 
     await press('1920', 'radio');
 
